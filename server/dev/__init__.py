@@ -1,0 +1,1 @@
+"""Development entry point, fakes and sample data. Production does not import this package."""

@@ -1,0 +1,1 @@
+"""The Fair Catch API server."""

@@ -1,0 +1,1 @@
+"""Users, e-mail sign-in and tokens."""

@@ -1,0 +1,1 @@
+"""Pro reports and their usage quota."""

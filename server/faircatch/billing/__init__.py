@@ -1,0 +1,1 @@
+"""Store subscriptions and the plan that they grant."""

@@ -1,0 +1,1 @@
+"""Power rankings, lineup impact and trade ideas for a league."""

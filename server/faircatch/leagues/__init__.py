@@ -1,0 +1,1 @@
+"""Saved leagues: import, refresh, settings and rosters."""

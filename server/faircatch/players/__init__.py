@@ -1,0 +1,1 @@
+"""The player list and the daily job that values it."""

@@ -1,0 +1,1 @@
+"""Adapters for Sleeper, Fleaflicker and Yahoo. Provider response shapes end here."""

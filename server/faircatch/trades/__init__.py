@@ -1,0 +1,1 @@
+"""Saved trades and their evaluations."""

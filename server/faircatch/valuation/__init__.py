@@ -1,0 +1,1 @@
+"""Valuation rules as pure functions over dataclasses."""
