@@ -1,3 +1,6 @@
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // nativewind/babel also adds Reanimated's worklets plugin.
+  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  // zod uses `export * as`, which the React Native preset does not transform.
+  plugins: ['@babel/plugin-transform-export-namespace-from'],
 };
