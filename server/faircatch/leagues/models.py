@@ -110,7 +110,7 @@ class League(Model):
     def format(self) -> LeagueFormat:
         return LeagueFormat(self.league_type, self.qb_format, self.ppr, self.te_premium)
 
-    @format.setter
+    @format.setter  # noqa: A003
     def format(self, league_format: LeagueFormat) -> None:
         self.league_type, self.qb_format = league_format.league_type, league_format.qb_format
         self.ppr, self.te_premium = league_format.ppr, league_format.te_premium
