@@ -1,19 +1,33 @@
-"""Authentication policies. Every route declares `require_user` or `allow_anonymous`."""
+"""Authentication policies. Every route declares one, directly under its route decorator."""
 
 from collections.abc import Callable
 from functools import wraps
 from typing import Any, TypeVar, cast
-from uuid import UUID
 
-from flask import Flask, g
-from flask_jwt_extended import get_jwt_identity, verify_jwt_in_request
+import flask_socketio
+from flask import Flask, g, request
+from flask_smorest import Blueprint
 
 from faircatch.accounts.models import User
+from faircatch.accounts.tokens import RefreshToken, decode_access_token, decode_refresh_token
 from faircatch.database import db
-from faircatch.errors import UnauthorizedError
-from faircatch.extensions import jwt
+from faircatch.errors import ErrorSchema, UnauthorizedError
+from faircatch.events import get_user_room
+from faircatch.extensions import jwt, socketio
 
 View = TypeVar("View", bound=Callable[..., Any])
+
+POLICY_ATTRIBUTE = "authentication_policy"
+
+BEARER_DOCUMENTATION = {
+    "security": [{"bearer": []}],
+    "responses": {
+        "401": {
+            "description": "The bearer token is missing, invalid, expired or revoked.",
+            "content": {"application/json": {"schema": ErrorSchema}},
+        }
+    },
+}
 
 
 def configure_authentication(app: Flask) -> None:
@@ -21,22 +35,63 @@ def configure_authentication(app: Flask) -> None:
 
 
 def allow_anonymous(view: View) -> View:
+    """Declare that `view` needs no token."""
+    setattr(view, POLICY_ATTRIBUTE, "anonymous")
     return view
 
 
 def require_user(view: View) -> View:
-    @wraps(view)
-    def authenticate(*args: Any, **kwargs: Any) -> Any:
-        verify_jwt_in_request()
-        g.user = db.session.get(User, UUID(get_jwt_identity()))
-        if g.user is None:
-            raise UnauthorizedError("The token's user does not exist.")
-        return view(*args, **kwargs)
+    """Require an access token. `view` reads its user with `get_current_user`."""
+    return _require_bearer_token(view, "user", _load_user)
 
-    return cast(View, authenticate)
+
+def require_refresh_token(view: View) -> View:
+    """Require a refresh token. `view` reads it with `get_refresh_token`."""
+    return _require_bearer_token(view, "refresh_token", decode_refresh_token)
 
 
 def get_current_user() -> User:
     """Return the user that `require_user` authenticated for this request."""
     user: User = g.user
+    return user
+
+
+def get_refresh_token() -> RefreshToken:
+    """Return the token that `require_refresh_token` decoded for this request."""
+    refresh_token: RefreshToken = g.refresh_token
+    return refresh_token
+
+
+@socketio.on("connect")
+def authenticate_socket(auth: object) -> None:
+    """Join the room of the token's user. A socket without a token receives only broadcasts."""
+    token = auth.get("token") if isinstance(auth, dict) else None
+    if token is None:
+        return
+    try:
+        user = _load_user(str(token))
+    except UnauthorizedError as error:
+        raise flask_socketio.ConnectionRefusedError(error.code) from error
+    flask_socketio.join_room(get_user_room(user.id))
+
+
+def _require_bearer_token(view: View, policy: str, load: Callable[[str], object]) -> View:
+    """Wrap `view` so that it runs with the result of `load(token)` in `g.<policy>`."""
+
+    @wraps(view)
+    def authenticate(*args: Any, **kwargs: Any) -> Any:
+        authorization = request.authorization
+        if authorization is None or authorization.type != "bearer" or not authorization.token:
+            raise UnauthorizedError("The Authorization header has no bearer token.")
+        setattr(g, policy, load(authorization.token))
+        return view(*args, **kwargs)
+
+    setattr(authenticate, POLICY_ATTRIBUTE, policy)
+    return cast(View, Blueprint.doc(**BEARER_DOCUMENTATION)(authenticate))
+
+
+def _load_user(access_token: str) -> User:
+    user = db.session.get(User, decode_access_token(access_token))
+    if user is None:
+        raise UnauthorizedError("The token's user does not exist.")
     return user
