@@ -9,7 +9,7 @@ from http import HTTPStatus
 from http.cookiejar import DefaultCookiePolicy
 from io import BytesIO
 from tempfile import TemporaryFile
-from typing import IO, Any, Self, TypeVar
+from typing import IO, Any, Self
 from urllib.parse import urlsplit
 
 import orjson
@@ -26,7 +26,6 @@ CHUNK_BYTES = 65_536
 IMPORT_TIMEOUT_SECONDS = 12
 
 QueryParameters = Mapping[str, str | int | list[str]]
-Result = TypeVar("Result")
 
 logger = structlog.get_logger()
 
@@ -66,6 +65,9 @@ class ProviderResponse:
     def parse_json(self) -> Any:
         """Decode the body of a 200 response. Any other status is a failure."""
         _require_status_ok(self.status_code)
+        return self.decode_body()
+
+    def decode_body(self) -> Any:
         try:
             return orjson.loads(self.body)
         except orjson.JSONDecodeError as error:
@@ -84,7 +86,7 @@ def open_stream(
     """Yield a 200 response's body as a temporary file, for incremental parsing."""
     with TemporaryFile() as body:
         download = _start_download(Request("GET", url, params=params), deadline, body)
-        _require_status_ok(_wait_for_result(download, deadline))
+        _require_status_ok(_wait_for_status(download, deadline))
         body.seek(0)
         yield body
 
@@ -102,7 +104,7 @@ def send_requests(batch: list[Request], deadline: Deadline) -> list[ProviderResp
         for request, body in zip(batch, bodies, strict=True)
     ]
     return [
-        ProviderResponse(_wait_for_result(download, deadline), body.getvalue())
+        ProviderResponse(_wait_for_status(download, deadline), body.getvalue())
         for download, body in zip(downloads, bodies, strict=True)
     ]
 
@@ -116,9 +118,9 @@ def _start_download(request: Request, deadline: Deadline, output: IO[bytes]) -> 
     return download
 
 
-def _wait_for_result(future: Future[Result], deadline: Deadline) -> Result:
+def _wait_for_status(download: Future[int], deadline: Deadline) -> int:
     try:
-        return future.result(timeout=deadline.expires_at - time.monotonic())
+        return download.result(timeout=deadline.expires_at - time.monotonic())
     except TimeoutError as error:
         logger.warning("provider_request_timed_out")
         raise ProviderUnavailableError("The deadline expired.") from error

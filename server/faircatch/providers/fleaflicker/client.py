@@ -1,6 +1,5 @@
 """Paced requests to Fleaflicker's API."""
 
-from collections.abc import Iterator
 from http import HTTPStatus
 from typing import Any
 
@@ -8,10 +7,7 @@ from requests import Request
 
 from faircatch.context import get_config
 from faircatch.providers.errors import LeagueNotFoundError
-from faircatch.providers.fleaflicker.pacing import (
-    reserve_background_request,
-    reserve_import_requests,
-)
+from faircatch.providers.fleaflicker.pacing import reserve_background_request
 from faircatch.providers.http import Deadline, QueryParameters, send_request
 
 BACKGROUND_TIMEOUT_SECONDS = 60
@@ -21,19 +17,11 @@ def fetch_in_background(method: str, params: QueryParameters) -> Any:
     """Call the API `method` from a task, giving way to imports. Return the decoded JSON."""
     deadline = Deadline.after(BACKGROUND_TIMEOUT_SECONDS)
     reserve_background_request(deadline)
-    return _fetch_method(method, params, deadline)
+    return fetch_reserved(method, params, deadline)
 
 
-def fetch_for_import(
-    calls: tuple[tuple[str, QueryParameters], ...], deadline: Deadline
-) -> Iterator[Any]:
-    """Make an import's (method, params) `calls` in sequence, yielding the decoded JSON."""
-    reserve_import_requests(deadline)
-    for method, params in calls:
-        yield _fetch_method(method, params, deadline)
-
-
-def _fetch_method(method: str, params: QueryParameters, deadline: Deadline) -> Any:
+def fetch_reserved(method: str, params: QueryParameters, deadline: Deadline) -> Any:
+    """Call the API `method` at once. The caller has reserved the request through `pacing`."""
     url = f"{get_config().fleaflicker_base_url}/api/{method}"
     response = send_request(Request("GET", url, params=params), deadline)
     if response.status_code == HTTPStatus.NOT_FOUND:
