@@ -46,3 +46,13 @@ class LeagueNotImportedError(ApiError):
 class InvalidYahooStateError(ApiError):
     status_code = 400
     code = "invalid_yahoo_state"
+
+
+class YahooNotConfiguredError(ApiError):
+    status_code = 409
+    code = "yahoo_not_configured"
+
+
+class LeagueAlreadySavedError(ApiError):
+    status_code = 409
+    code = "league_already_saved"

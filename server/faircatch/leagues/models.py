@@ -1,6 +1,6 @@
 """League tables."""
 
-from dataclasses import asdict
+from dataclasses import asdict, fields
 from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
@@ -11,6 +11,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from faircatch.database import Model, get_utc_now
 from faircatch.providers.types import Provider, ProviderPick, ProviderPlayer
 from faircatch.valuation.types import LeagueFormat, LeagueType, QbFormat, Slot, Sport, TeamRecord
+
+FORMAT_FIELD_NAMES = tuple(field.name for field in fields(LeagueFormat))
 
 
 class Team(Model):
@@ -75,6 +77,8 @@ class League(Model):
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     provider: Mapped[Provider]
     external_id: Mapped[str]
+    # The league's IDs in earlier seasons, where the provider renumbers leagues.
+    former_external_ids: Mapped[list[str]] = mapped_column(default=list)
     sport: Mapped[Sport]
     name: Mapped[str]
     season: Mapped[int]
@@ -87,8 +91,8 @@ class League(Model):
     qb_format: Mapped[QbFormat]
     ppr: Mapped[float]
     te_premium: Mapped[float]
-    # Names of `LeagueFormat` fields: those that the provider determined, and those the user set.
-    detected_fields: Mapped[list[str]] = mapped_column(default=list)
+    # By `LeagueFormat` field name: what the provider determined, and what the user set instead.
+    detected_values: Mapped[dict[str, Any]] = mapped_column(default=dict)
     overridden_fields: Mapped[list[str]] = mapped_column(default=list)
     slot_rows: Mapped[list[dict[str, Any]]] = mapped_column(default=list)
     roster_limit: Mapped[int | None]
@@ -126,3 +130,19 @@ class League(Model):
     @property
     def is_syncing(self) -> bool:
         return self.sync_id is not None
+
+    @property
+    def detected(self) -> dict[str, bool]:
+        """For each format field, whether its current value came from the provider's data."""
+        return {
+            name: name in self.detected_values and name not in self.overridden_fields
+            for name in FORMAT_FIELD_NAMES
+        }
+
+    @property
+    def team_count(self) -> int:
+        return len(self.teams)
+
+    @property
+    def my_team_rank(self) -> int | None:
+        return next((team.power_rank for team in self.teams if team.id == self.my_team_id), None)

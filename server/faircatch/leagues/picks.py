@@ -1,0 +1,53 @@
+"""A league's own draft picks as assets."""
+
+from uuid import uuid5
+
+from faircatch.leagues.models import League, Team
+from faircatch.players.catalog import PlayerCatalog
+from faircatch.players.picks import PickTier, get_next_draft_season
+from faircatch.providers.types import ProviderPick
+from faircatch.valuation.types import PICK_POSITION, Asset, LeagueType, Sport
+
+TIERS_STRONGEST_FIRST = (PickTier.LATE, PickTier.MID, PickTier.EARLY)
+ORDINAL_SUFFIXES = {1: "st", 2: "nd", 3: "rd"}
+
+
+def has_tradable_picks(league: League) -> bool:
+    return league.sport is Sport.NFL and league.league_type is not LeagueType.REDRAFT
+
+
+def compute_pick_tier(power_rank: int | None, team_count: int) -> PickTier:
+    """Return the tier of a pick whose original team has `power_rank`."""
+    if power_rank is None:
+        return PickTier.MID
+    # Using the rank's midpoint keeps the early and late tiers equal in size.
+    return TIERS_STRONGEST_FIRST[3 * (2 * power_rank - 1) // (2 * team_count)]
+
+
+def build_pick_asset(
+    league: League, pick: ProviderPick, original_team: Team | None, catalog: PlayerCatalog
+) -> tuple[Asset, Asset | None]:
+    """Return the pick's asset, and the generic pick that values it if there is one."""
+    power_rank = original_team.power_rank if original_team else None
+    tier = compute_pick_tier(power_rank, league.team_count)
+    generic_pick = catalog.get_generic_pick(pick.season, pick.round, tier)
+    origin_id = uuid5(league.id, pick.original_team_external_id)
+    tier_label = f" {tier.capitalize()}" if generic_pick and _is_next_draft(pick, catalog) else ""
+    asset = Asset(
+        id=f"pick:{pick.season}:{pick.round}:{origin_id}",
+        sport=Sport.NFL,
+        name=f"{pick.season}{tier_label} {_format_ordinal(pick.round)}",
+        position=PICK_POSITION,
+        dynasty_value=generic_pick.dynasty_value if generic_pick else 0,
+    )
+    return asset, generic_pick
+
+
+def _is_next_draft(pick: ProviderPick, catalog: PlayerCatalog) -> bool:
+    updated_at = catalog.updated_at
+    return updated_at is not None and pick.season <= get_next_draft_season(updated_at.date())
+
+
+def _format_ordinal(number: int) -> str:
+    suffix = "th" if 11 <= number % 100 <= 13 else ORDINAL_SUFFIXES.get(number % 10, "th")
+    return f"{number}{suffix}"
