@@ -1,0 +1,1 @@
+"""Trade ideas: their conditions, the search for the best ones, and their explanations."""

@@ -1,0 +1,78 @@
+"""Packages: the sets of assets that one side of a trade idea can consist of."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from itertools import combinations
+
+from faircatch.valuation.lineup import RosterAsset, sort_by_value
+from faircatch.valuation.positions import POSITION_GROUPS
+from faircatch.valuation.roster import Roster, is_pick
+from faircatch.valuation.trade import compute_consolidation_penalty
+from faircatch.valuation.types import Sport
+
+CANDIDATE_COUNT = 18
+MAX_PACKAGE_SIZE = 3
+MIN_ASSET_SHARE_PERCENT = 15
+
+
+@dataclass(frozen=True, slots=True)
+class Package:
+    # By descending value.
+    assets: tuple[RosterAsset, ...]
+    value: int
+    # The most valuable player, or the most valuable pick in a package of picks.
+    main_asset: RosterAsset
+
+    def get_counted_value(self, other_size: int) -> int:
+        """Return the value after consolidation, against a package of `other_size` assets."""
+        counted_value = self.value
+        for extra_asset in self.assets[other_size:]:
+            counted_value -= compute_consolidation_penalty(extra_asset.value)
+        return counted_value
+
+    def get_sorted_ids(self) -> list[str]:
+        return sorted([asset.id for asset in self.assets])
+
+
+def is_tradable(asset: RosterAsset, sport: Sport) -> bool:
+    """Return whether `asset` can be in an idea: kickers, defenses and IDP cannot."""
+    has_group = any(position in POSITION_GROUPS[sport] for position in asset.positions)
+    return asset.value > 0 and (has_group or is_pick(asset))
+
+
+def list_candidates(roster: Roster, sport: Sport) -> list[RosterAsset]:
+    return [asset for asset in roster.assets if is_tradable(asset, sport)][:CANDIDATE_COUNT]
+
+
+def list_packages(
+    candidates: Sequence[RosterAsset], required_asset: RosterAsset | None = None
+) -> list[Package]:
+    """Return the packages in which no asset has less than the minimum share of the value.
+
+    With `required_asset`, which need not be in `candidates`, every package includes it.
+    """
+    packages = []
+    for assets in _combine_assets(candidates, required_asset):
+        value = sum([asset.value for asset in assets])
+        if 100 * assets[-1].value >= MIN_ASSET_SHARE_PERCENT * value:
+            packages.append(Package(tuple(assets), value, _get_main_asset(assets)))
+    return packages
+
+
+def _combine_assets(
+    candidates: Sequence[RosterAsset], required_asset: RosterAsset | None
+) -> Iterator[Sequence[RosterAsset]]:
+    others = [asset for asset in candidates if asset is not required_asset]
+    for size in range(1, MAX_PACKAGE_SIZE + 1):
+        if required_asset:
+            for assets in combinations(others, size - 1):
+                yield sort_by_value([required_asset, *assets])
+        else:
+            yield from combinations(others, size)
+
+
+def _get_main_asset(assets: Sequence[RosterAsset]) -> RosterAsset:
+    for asset in assets:
+        if not is_pick(asset):
+            return asset
+    return assets[0]
