@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">FairCatch</string>
+    <string name="app_name">Fair Catch</string>
 </resources>
