@@ -8,6 +8,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from faircatch.database import Model, get_utc_now
+from faircatch.providers.types import Provider
 
 
 class Trade(Model):
@@ -22,6 +23,8 @@ class Trade(Model):
     league_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("leagues.id", ondelete="SET NULL"), index=True
     )
+    # Outlives the league, so that the data of one provider can still be purged.
+    league_provider: Mapped[Provider | None] = mapped_column(index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_utc_now)
     # An EvaluatedTrade. It is written once and always read whole.
     snapshot: Mapped[dict[str, Any]]

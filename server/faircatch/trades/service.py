@@ -36,10 +36,12 @@ def save_trade(
     """
     trade_id = trade_id or uuid4()
     snapshot = evaluated_trade.to_json()
+    league = _find_owned_league(owner_id, league_id) if league_id else None
     trade = Trade(
         owner_id=owner_id,
         id=trade_id,
-        league_id=league_id and _find_owned_league_id(owner_id, league_id),
+        league_id=league.id if league else None,
+        league_provider=league.provider if league else None,
         snapshot=snapshot,
     )
     db.session.add(trade)
@@ -87,9 +89,9 @@ def delete_trade(owner_id: UUID, trade_id: UUID) -> None:
     emit_to_user(owner_id, Event.TRADES_UPDATED)
 
 
-def _find_owned_league_id(owner_id: UUID, league_id: UUID) -> UUID | None:
+def _find_owned_league(owner_id: UUID, league_id: UUID) -> League | None:
     return db.session.scalar(
-        select(League.id)
+        select(League)
         .where(League.id == league_id, League.owner_id == owner_id)
         # Prevents the league's deletion until the trade that references it is committed.
         .with_for_update(read=True, key_share=True)
