@@ -94,7 +94,7 @@ class LeagueImportSchema(ApiSchema):
     external_id = Text(
         max_length=MAX_PASTED_TEXT_LENGTH, metadata={"description": "The league's ID or URL."}
     )
-    sport = fields.Enum(Sport, by_value=fields.String, load_default=None)
+    sport = fields.Enum(Sport, by_value=fields.String, load_default=Sport.NFL)
 
 
 class LeagueUpdateSchema(LeagueFormatFields):

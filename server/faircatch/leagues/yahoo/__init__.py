@@ -1,0 +1,1 @@
+"""A user's Yahoo connection: sign-in, stored tokens and the purge."""
