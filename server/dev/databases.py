@@ -23,7 +23,7 @@ def get_redis_url() -> str:
 
 def create_database_if_missing(database_url: str) -> None:
     name = str(make_url(database_url).database)
-    with _connect_to_server(database_url) as connection:
+    with connect_to_server(database_url) as connection:
         if not connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
 
@@ -37,11 +37,11 @@ def create_temporary_database() -> Iterator[str]:
     try:
         yield database_url
     finally:
-        with _connect_to_server(database_url) as connection:
+        with connect_to_server(database_url) as connection:
             statement = sql.SQL("DROP DATABASE {} WITH (FORCE)")
             connection.execute(statement.format(sql.Identifier(name)))
 
 
-def _connect_to_server(database_url: str) -> psycopg.Connection:
+def connect_to_server(database_url: str) -> psycopg.Connection:
     server_url = make_url(database_url).set(drivername="postgresql", database="postgres")
     return psycopg.connect(server_url.render_as_string(False), autocommit=True, connect_timeout=3)

@@ -7,10 +7,12 @@ from threading import Thread
 from flask import Blueprint, Flask
 from werkzeug.serving import WSGIRequestHandler, make_server
 
+from dev.fake_providers import value_feeds
+
 LOOPBACK_HOST = "127.0.0.1"
 SHUTDOWN_POLL_INTERVAL_SECONDS = 0.02
 
-BLUEPRINTS: list[Blueprint] = []
+BLUEPRINTS: list[Blueprint] = [value_feeds.blueprint]
 
 
 class SilentRequestHandler(WSGIRequestHandler):

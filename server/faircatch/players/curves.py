@@ -1,7 +1,7 @@
 """The curves that convert a rank to a value, and the ranking that produces their input."""
 
-from collections.abc import Callable, Mapping
 import math
+from collections.abc import Callable, Mapping
 
 MAX_VALUE = 10_000
 

@@ -1,0 +1,55 @@
+"""Builds the development application: the production factory with fakes passed in."""
+
+import logging
+
+from flask import Flask
+from flask_cors import CORS
+
+from dev.backends import Settings
+from dev.fake_providers.value_feeds import MLB_REFERENCE_LEAGUE_ID
+from dev.fake_store import create_dev_services
+from faircatch.app import create_app
+from faircatch.config import Config
+from faircatch.database import db
+from faircatch.request_logging import configure_logging
+
+BASE_SETTINGS: Settings = {
+    "secret_key": "a-secret-key-that-only-development-uses",
+    "mail_server": "127.0.0.1",
+    "mail_port": 9,
+    "mail_use_tls": False,
+    "mail_default_sender": "Fair Catch <signin@faircatch.test>",
+}
+PREVIEW_ORIGIN_PATTERN = r"^http://(localhost|127\.0\.0\.1)(:\d+)?$"
+
+
+def build_fake_provider_settings(fakes_url: str, api_url: str) -> Settings:
+    return {
+        "sleeper_base_url": fakes_url,
+        "fleaflicker_base_url": fakes_url,
+        "fleaflicker_request_interval_seconds": 0,
+        "mlb_reference_league_id": MLB_REFERENCE_LEAGUE_ID,
+        "yahoo_login_base_url": fakes_url,
+        "yahoo_api_base_url": fakes_url,
+        "yahoo_client_id": "sample-client-id",
+        "yahoo_client_secret": "sample-client-secret",
+        "yahoo_redirect_uri": f"{api_url}/yahoo/callback",
+    }
+
+
+def create_dev_app(config: Config) -> Flask:
+    app = create_app(config, create_dev_services(config))
+    CORS(app, origins=PREVIEW_ORIGIN_PATTERN, expose_headers=["ETag", "Retry-After"], max_age=600)
+    return app
+
+
+def create_tables() -> None:
+    """Bring the schema of the current application's database up to date."""
+    db.create_all()
+
+
+def configure_quiet_logging() -> None:
+    """Log only warnings and errors, so that printed mail stays visible in the terminal."""
+    configure_logging()
+    logging.getLogger().setLevel(logging.WARNING)
+    logging.getLogger("werkzeug").setLevel(logging.WARNING)
