@@ -1,7 +1,9 @@
-"""Request bodies of valid trades."""
+"""Request bodies of valid trades, for tests and the history benchmark."""
+
+from typing import Any
 
 
-def build_trade_body(team_count=2, asset_count=2, **overrides):
+def build_trade_body(team_count: int = 2, asset_count: int = 2, **overrides: Any) -> dict[str, Any]:
     """Return a TradeInput without `id` and `leagueId`. Each team sends to the next one."""
     team_keys = [f"team-{index}" for index in range(team_count)]
     assets = [
@@ -39,5 +41,5 @@ def build_trade_body(team_count=2, asset_count=2, **overrides):
     }
 
 
-def _sum_values(assets, field_name, team_key):
+def _sum_values(assets: list[dict[str, Any]], field_name: str, team_key: str) -> int:
     return sum(asset["valueAtEval"] for asset in assets if asset[field_name] == team_key)
