@@ -16,6 +16,7 @@ from faircatch.config import MAX_REQUEST_BYTES, Config
 from faircatch.context import CONFIG_KEY, SERVICES_KEY
 from faircatch.database import db
 from faircatch.errors import ErrorSchema, register_error_handlers
+from faircatch.events import create_client_manager
 from faircatch.extensions import limiter, mail, migrate, socketio
 from faircatch.insights import routes as insight_routes
 from faircatch.leagues import routes as league_routes
@@ -60,8 +61,7 @@ def create_app(config: Config, services: Services) -> Flask:
         app,
         async_mode="threading",
         transports=["websocket"],
-        message_queue=config.socket_queue_url,
-        channel=f"{config.redis_key_prefix}:events",
+        client_manager=create_client_manager(config),
         # Sockets authenticate with a token, not a cookie, so the origin grants nothing.
         cors_allowed_origins="*",
     )
@@ -98,4 +98,5 @@ def _build_flask_settings(config: Config) -> dict[str, Any]:
         "RATELIMIT_HEADERS_ENABLED": True,
         # While Redis is unreachable, each process counts on its own.
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
+        "RATELIMIT_SWALLOW_ERRORS": True,
     }
