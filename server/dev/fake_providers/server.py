@@ -7,12 +7,17 @@ from threading import Thread
 from flask import Blueprint, Flask
 from werkzeug.serving import WSGIRequestHandler, make_server
 
-from dev.fake_providers import value_feeds
+from dev.fake_providers import fleaflicker_leagues, sleeper_leagues, value_feeds, yahoo_leagues
 
 LOOPBACK_HOST = "127.0.0.1"
 SHUTDOWN_POLL_INTERVAL_SECONDS = 0.02
 
-BLUEPRINTS: list[Blueprint] = [value_feeds.blueprint]
+BLUEPRINTS: list[Blueprint] = [
+    value_feeds.blueprint,
+    sleeper_leagues.blueprint,
+    fleaflicker_leagues.blueprint,
+    yahoo_leagues.blueprint,
+]
 
 
 class SilentRequestHandler(WSGIRequestHandler):

@@ -1,4 +1,5 @@
 import pytest
+from pydantic import SecretStr
 
 from tests.providers.scripted_server import serve_scripted_responses
 
@@ -8,3 +9,10 @@ def server(app, config):
     """A scripted server that stands in for all three providers."""
     with serve_scripted_responses(config) as scripted_server:
         yield scripted_server
+
+
+@pytest.fixture
+def yahoo_credentials(config):
+    config.yahoo_client_id = "client-id"
+    config.yahoo_client_secret = SecretStr("client-secret")
+    config.yahoo_redirect_uri = "https://api.faircatch.test/yahoo/callback"
