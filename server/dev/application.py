@@ -16,7 +16,6 @@ from faircatch.request_logging import configure_logging
 BASE_SETTINGS: Settings = {
     "secret_key": "a-secret-key-that-only-development-uses",
     "mail_server": "127.0.0.1",
-    "mail_port": 9,
     "mail_use_tls": False,
     "mail_default_sender": "Fair Catch <signin@faircatch.test>",
 }

@@ -40,7 +40,7 @@ class SamplePlayer:
 
 @cache
 def get_sample_players(sport: Sport) -> tuple[SamplePlayer, ...]:
-    """Return the players of `sport`, most valuable first. NFL kickers and defenses are last."""
+    """Return the players of `sport`, most valuable first. Unvalued NFL positions are last."""
     path = SAMPLE_DATA_DIRECTORY / f"sample_{sport.lower()}_players.csv"
     rows = csv.DictReader(path.read_text(encoding="utf-8").splitlines())
     return tuple(_parse_row(sport, rank, row) for rank, row in enumerate(rows, start=1))

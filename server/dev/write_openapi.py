@@ -15,6 +15,7 @@ OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 UNCONNECTED_SETTINGS: Settings = BASE_SETTINGS | {
     "secret_key": SecretStr(BASE_SETTINGS["secret_key"]),
     "database_url": "postgresql://unused",
+    "mail_port": 0,
     "redis_url": "memory://",
     "socket_queue_url": None,
 }

@@ -1,4 +1,4 @@
-"""HTTP routes."""
+"""The player list route."""
 
 import gzip
 from functools import lru_cache
@@ -9,10 +9,12 @@ from flask_smorest import Blueprint
 
 from faircatch.accounts.authentication import allow_anonymous
 from faircatch.players.catalog import PlayerCatalog, get_catalog
+from faircatch.players.commands import run_values_refresh
 from faircatch.players.schemas import PlayerListQuerySchema, PlayerListSchema
 from faircatch.valuation.types import Sport
 
 blueprint = Blueprint("players", __name__, cli_group=None)
+blueprint.cli.add_command(run_values_refresh)
 
 
 @blueprint.get("/players")

@@ -1,0 +1,13 @@
+"""Reads the outcome of a refresh."""
+
+from faircatch.players.catalog import get_catalog
+from faircatch.players.refresh import refresh_values
+
+
+def refresh_records(sport):
+    refresh_values(sport)
+    return get_catalog(sport).records_by_id
+
+
+def get_best_id(records, field="base_value"):
+    return max(records, key=lambda asset_id: records[asset_id][field])
