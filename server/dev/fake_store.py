@@ -18,7 +18,6 @@ from faircatch.billing.verification import (
     PLAN_BY_PRODUCT_ID,
     Store,
     StoreSubscription,
-    SubscriptionStatus,
 )
 from faircatch.config import Config
 from faircatch.database import db, get_utc_now
@@ -69,7 +68,7 @@ def _parse_proof(proof: str) -> StoreSubscription:
     return StoreSubscription(
         external_id=proof,
         plan=plan,
-        status=SubscriptionStatus.ACTIVE,
+        is_active=True,
         billing_account_id=UUID(billing_account_id),
         payment_id=paid_at_ms,
         paid_at=paid_at,

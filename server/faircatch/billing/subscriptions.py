@@ -21,15 +21,13 @@ from faircatch.billing.verification import (
     Store,
     StoreSubscription,
     StoreVerifier,
-    SubscriptionStatus,
 )
 from faircatch.context import get_services
 from faircatch.database import db, get_utc_now
 
 logger = structlog.get_logger()
 
-# Reactivating a canceled Google subscription creates a new order with nearly the same expiry time.
-MIN_RENEWAL_EXTENSION = timedelta(minutes=2)
+SAME_EXPIRY_TOLERANCE = timedelta(days=1)
 
 
 def redeem_purchase(user: User, store: Store, proof: str) -> None:
@@ -40,8 +38,6 @@ def redeem_purchase(user: User, store: Store, proof: str) -> None:
     """
     read_at = get_utc_now()
     state = _fetch_state(store, proof)
-    if state.status is SubscriptionStatus.PENDING:
-        raise PurchasePendingError("The store has not received the payment yet.")
 
     lock_current_user(user)
     subscription = _lock_subscription(store, state.external_id)
@@ -74,7 +70,7 @@ def refresh_subscription(subscription: Subscription, owner_id: UUID) -> None:
     store, external_id, read_at = subscription.store, subscription.external_id, get_utc_now()
     try:
         state = _fetch_state(store, external_id)
-    except InvalidPurchaseError:
+    except (InvalidPurchaseError, PurchasePendingError):
         state = None
 
     lock_user(owner_id)
@@ -136,7 +132,7 @@ def _can_claim(user_id: UUID, state: StoreSubscription, stored: Subscription | N
 def _create_subscription(
     store: Store, state: StoreSubscription, replaced: Subscription | None, read_at: datetime
 ) -> Subscription:
-    continued = replaced if replaced and not _is_new_period(replaced, state) else None
+    continued = replaced if replaced and _is_reactivation(replaced, state) else None
     subscription = Subscription(
         store=store,
         external_id=state.external_id,
@@ -162,21 +158,20 @@ def _apply_state(subscription: Subscription, state: StoreSubscription, read_at: 
     if read_at < subscription.read_at:
         # A concurrent read began later, so the stored state is the more recent one.
         return
-    if _is_new_period(subscription, state):
+    # A grace period or an extension moves the expiry time without a payment, and resets nothing.
+    if state.payment_id != subscription.payment_id:
         subscription.period_start = state.paid_at or read_at
         subscription.use_count = 0
     subscription.plan = state.plan
     subscription.payment_id = state.payment_id
     subscription.period_end = state.expires_at
-    subscription.is_active = (
-        state.status is SubscriptionStatus.ACTIVE and state.expires_at > read_at
-    )
+    subscription.is_active = state.is_active and state.expires_at > read_at
     subscription.read_at = read_at
 
 
-def _is_new_period(subscription: Subscription, state: StoreSubscription) -> bool:
-    """A new period needs a new payment: a grace period or an extension alone is not one."""
-    return state.payment_id != subscription.payment_id and (
-        state.plan is not subscription.plan
-        or state.expires_at > subscription.period_end + MIN_RENEWAL_EXTENSION
+def _is_reactivation(replaced: Subscription, state: StoreSubscription) -> bool:
+    """Undoing a cancellation on Google creates a new token and order for the same paid period."""
+    return (
+        state.plan is replaced.plan
+        and state.expires_at <= replaced.period_end + SAME_EXPIRY_TOLERANCE
     )

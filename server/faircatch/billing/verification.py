@@ -16,19 +16,13 @@ class Store(StrEnum):
     GOOGLE = "google"
 
 
-class SubscriptionStatus(StrEnum):
-    ACTIVE = "active"
-    PENDING = "pending"
-    # Expired, refunded, paused, or unpaid after the store's grace period.
-    ENDED = "ended"
-
-
 @dataclass(frozen=True, slots=True)
 class StoreSubscription:
     # Stable across renewals, and accepted by `fetch_subscription` as a proof.
     external_id: str
     plan: Plan
-    status: SubscriptionStatus
+    # False when expired, refunded, paused, or unpaid after the store's grace period.
+    is_active: bool
     # None for a purchase made outside the app, such as a redeemed offer code.
     billing_account_id: UUID | None
     # Changes with each successful payment.
@@ -45,6 +39,7 @@ class StoreVerifier(Protocol):
 
         Raises:
             InvalidPurchaseError: the store has no subscription to a Pro product for `proof`.
+            PurchasePendingError: the first payment is not complete.
             StoreUnavailableError: the store gave no usable response.
         """
 
