@@ -3,6 +3,11 @@
 from collections.abc import Mapping
 from dataclasses import dataclass
 
+from faircatch.ai.language_model.writer import LanguageModelWriter
+from faircatch.ai.report import ReportWriter
+from faircatch.ai.rule_based.writer import RuleBasedWriter
+from faircatch.billing.apple import AppleVerifier
+from faircatch.billing.google import GoogleVerifier, ServiceAccount
 from faircatch.billing.verification import Store, StoreVerifier
 from faircatch.config import Config
 
@@ -10,8 +15,37 @@ from faircatch.config import Config
 @dataclass(frozen=True)
 class Services:
     store_verifiers: Mapping[Store, StoreVerifier]
+    report_writer: ReportWriter
 
 
 def create_services(config: Config) -> Services:
     """Build the production implementations that `config` has credentials for."""
-    return Services(store_verifiers={})
+    return Services(_create_store_verifiers(config), _create_report_writer(config))
+
+
+def _create_store_verifiers(config: Config) -> dict[Store, StoreVerifier]:
+    verifiers: dict[Store, StoreVerifier] = {}
+    if config.apple_issuer_id and config.apple_key_id and config.apple_private_key:
+        verifiers[Store.APPLE] = AppleVerifier(
+            bundle_id=config.apple_bundle_id,
+            issuer_id=config.apple_issuer_id,
+            key_id=config.apple_key_id,
+            private_key=config.apple_private_key.get_secret_value(),
+        )
+    elif config.apple_issuer_id or config.apple_key_id or config.apple_private_key:
+        raise ValueError("APPLE_ISSUER_ID, APPLE_KEY_ID and APPLE_PRIVATE_KEY must all be set.")
+    if config.google_service_account_json:
+        account_json = config.google_service_account_json.get_secret_value()
+        verifiers[Store.GOOGLE] = GoogleVerifier(
+            package_name=config.google_package_name,
+            service_account=ServiceAccount.model_validate_json(account_json),
+        )
+    return verifiers
+
+
+def _create_report_writer(config: Config) -> ReportWriter:
+    if config.llm_base_url is None:
+        return RuleBasedWriter()
+    if config.llm_model is None:
+        raise ValueError("LLM_MODEL must be set when LLM_BASE_URL is set.")
+    return LanguageModelWriter(config.llm_base_url, config.llm_model, config.llm_api_key)

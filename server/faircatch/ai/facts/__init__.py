@@ -1,0 +1,1 @@
+"""The figures that a report may state, computed from a league or a trade."""

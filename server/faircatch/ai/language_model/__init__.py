@@ -1,0 +1,1 @@
+"""The report writer for an operator's own chat-completions endpoint."""

@@ -1,0 +1,1 @@
+"""The default report writer: prose composed from the facts, without a model."""

@@ -1,0 +1,150 @@
+"""The advisor's verdict on a team: contend, hold or rebuild, and the evidence."""
+
+from faircatch.ai.facts.types import AdvisorFacts, PositionFacts, TeamFacts
+from faircatch.ai.rule_based.grammar import format_count, format_ordinal, join_sentences, join_words
+from faircatch.ai.rule_based.phrases import (
+    format_rank,
+    format_record,
+    locate_position,
+    name_with_age,
+)
+from faircatch.valuation.outlook import Outlook
+
+MIN_RANK_DIFFERENCE = 3
+MAX_CORE_PLAYER_COUNT = 3
+MAX_CORE_AGE = 26
+
+
+def find_worst_position(team: TeamFacts) -> PositionFacts | None:
+    """Return the weakness that is furthest below the league median."""
+    weaknesses = (group for group in team.positions if group.is_weakness)
+    return min(
+        weaknesses, key=lambda group: group.starter_value - group.league_median, default=None
+    )
+
+
+def write_headline(facts: AdvisorFacts) -> str:
+    team, worst = facts.team, find_worst_position(facts.team)
+    location = locate_position(worst.position) if worst else None
+    if team.outlook is Outlook.CONTENDER:
+        status = "You’re the team to beat" if team.season_rank == 1 else "You’re a contender"
+        return f"{status}: buy help {location}" if location else f"{status}, with no hole to fix"
+    if not facts.setting.keeps_players:
+        status = "You’re in the hunt" if team.outlook is Outlook.MIDDLE else "You’re a long shot"
+        return f"{status}: the way up starts {location}" if location else f"{status}: chase a star"
+    if team.outlook is Outlook.REBUILDER:
+        if facts.aging_players:
+            return f"Time to rebuild, starting with a trade of {facts.aging_players[0].name}"
+        return f"Stay patient and build around {team.starters[0].name}"
+    if _leans_toward_contending(team):
+        return f"You’re one upgrade {location or 'in the lineup'} from contending"
+    return "You’re stuck in the middle: build for next season"
+
+
+def describe_standing(facts: AdvisorFacts) -> str:
+    team, rival, setting = facts.team, facts.top_rival, facts.setting
+    difference = team.season_starter_value - rival.season_starter_value
+    comparison = (
+        f"{abs(difference):,} {'ahead of' if difference > 0 else 'behind'}"
+        if difference
+        else "level with"
+    )
+    values = "On this season’s values, your" if setting.keeps_players else "Your"
+    return join_sentences(
+        f"{values} lineup ranks {format_ordinal(team.season_rank)} of {setting.team_count} at "
+        f"{team.season_starter_value:,}, {comparison} {rival.team_name}.",
+        _describe_record(facts),
+        _describe_future(facts) if setting.keeps_players else None,
+    )
+
+
+def describe_strategy(facts: AdvisorFacts) -> str:
+    team = facts.team
+    if not facts.setting.keeps_players:
+        return _describe_redraft_strategy(facts)
+    veterans = [name_with_age(player) for player in facts.aging_players]
+    core = [
+        name_with_age(player)
+        for player in team.starters
+        if not player.is_aging and player.age and player.age <= MAX_CORE_AGE
+    ][:MAX_CORE_PLAYER_COUNT]
+    if team.outlook is Outlook.CONTENDER:
+        return join_sentences(
+            f"Your window won’t outlast {join_words(veterans)}, so push now."
+            if veterans
+            else "None of your key players is near decline, so you can buy without going all in.",
+            f"Spend {'picks and ' if team.pick_value else ''}bench depth before any starter.",
+        )
+    if team.outlook is Outlook.MIDDLE and _leans_toward_contending(team):
+        return join_sentences(
+            "You are close enough to buy, as long as the help is young enough to keep.",
+            f"If the season turns, be ready to sell {join_words(veterans)}." if veterans else None,
+        )
+    return join_sentences(
+        f"Build around {join_words(core)}."
+        if core
+        else "You have no young starter to build on yet.",
+        f"Shop {join_words(veterans)} to contenders before age does the negotiating."
+        if veterans
+        else "There is no aging veteran to cash in, so don’t force a sale.",
+        "Keep your own picks: every loss makes them better." if team.pick_value else None,
+    )
+
+
+def _leans_toward_contending(team: TeamFacts) -> bool:
+    return team.season_rank <= team.total_rank and team.record.wins >= team.record.losses
+
+
+def _describe_record(facts: AdvisorFacts) -> str | None:
+    team, record = facts.team, format_record(facts.team)
+    if record is None:
+        rank = team.record.rank
+        return f"You sit {format_rank(rank, facts.setting)} in the standings." if rank else None
+    if team.record.wins == team.record.losses:
+        return f"At {record}, the standings haven’t made the call for you."
+    is_winning = team.record.wins > team.record.losses
+    is_top_half = team.season_rank * 2 <= (facts.setting.team_count or 0)
+    if is_winning == is_top_half:
+        return f"Your {record} record tells the same story."
+    if is_winning:
+        return f"Your {record} record flatters this roster, so don’t count on it holding."
+    return f"This roster is better than its {record} record."
+
+
+def _describe_future(facts: AdvisorFacts) -> str:
+    team, setting = facts.team, facts.setting
+    sentence = f"In total long-term value you rank {format_rank(team.total_rank, setting)}"
+    if team.total_rank - team.season_rank >= MIN_RANK_DIFFERENCE:
+        sentence += ", so this roster is better now than it will be later"
+    elif team.season_rank - team.total_rank >= MIN_RANK_DIFFERENCE:
+        sentence += ", so your best seasons are still ahead"
+    if not team.pick_value:
+        return f"{sentence}."
+    return (
+        f"{sentence}. You hold {format_count(team.pick_count, 'pick')} worth "
+        f"{team.pick_value:,}, {format_rank(team.pick_rank, setting)} in the league."
+    )
+
+
+def _describe_redraft_strategy(facts: AdvisorFacts) -> str:
+    team = facts.team
+    bench = (
+        f"Your bench ranks {format_rank(team.bench_rank, facts.setting)} at {team.bench_value:,}"
+    )
+    is_deep = team.bench_rank * 2 <= (facts.setting.team_count or 0)
+    if team.outlook is Outlook.REBUILDER:
+        return join_sentences(
+            "There is no next year in redraft, so standing pat is the one sure way to lose.",
+            f"{bench}: package it for starters."
+            if is_deep
+            else f"{bench}, so the only real lever is splitting {team.starters[0].name} into two "
+            "good starters.",
+        )
+    if is_deep:
+        return (
+            f"{bench}, and bench value scores nothing. Offer two-for-ones that upgrade a starter."
+        )
+    return (
+        f"{bench}, so one injury would hurt. Swap starter for starter, and don’t give two players "
+        "for one."
+    )
