@@ -26,7 +26,9 @@ def last_use(user):
 
 
 def test_free_user_is_refused(create_client, create_user):
-    response = post_request(create_client(create_user()), "breakdown", "t", trade=build_trade_body())
+    response = post_request(
+        create_client(create_user()), "breakdown", "t", trade=build_trade_body()
+    )
 
     assert (response.status_code, response.json["code"]) == (402, "pro_required")
 

@@ -122,7 +122,9 @@ def test_breakdown_without_a_trade_or_with_a_foreign_suggestion_is_invalid(clien
     assert post_request(client, "breakdown", "t", **fields).status_code == 422
 
 
-@pytest.mark.parametrize(("kind", "target_id"), [("advisor", uuid4()), ("ideas", "x"), ("poem", "x")])
+@pytest.mark.parametrize(
+    ("kind", "target_id"), [("advisor", uuid4()), ("ideas", "x"), ("poem", "x")]
+)
 def test_unknown_league_or_kind_is_not_found(client, kind, target_id):
     assert post_request(client, kind, target_id).status_code == 404
 

@@ -126,7 +126,12 @@ def test_resubscription_in_the_play_store_names_the_earlier_account(server, veri
 
 @pytest.mark.parametrize(
     "reply",
-    [Reply(400), Reply(404), Reply(410), build_purchase(lineItems=[{**LINE_ITEM, "productId": "x"}])],
+    [
+        Reply(400),
+        Reply(404),
+        Reply(410),
+        build_purchase(lineItems=[{**LINE_ITEM, "productId": "x"}]),
+    ],
 )
 def test_unknown_token_or_product_is_invalid(server, verifier, reply):
     server.routes[READ_PATH] = reply
