@@ -2,6 +2,7 @@
 
 from uuid import uuid5
 
+from faircatch.database import get_utc_now
 from faircatch.leagues.models import League, Team
 from faircatch.players.catalog import PlayerCatalog
 from faircatch.players.picks import PickTier, get_next_draft_season
@@ -30,7 +31,9 @@ def build_pick_asset(
     """Return the pick's asset, and the generic pick that values it if there is one."""
     power_rank = original_team.power_rank if original_team else None
     tier = compute_pick_tier(power_rank, league.team_count)
-    generic_pick = catalog.get_generic_pick(pick.season, pick.round, tier)
+    # A league of a past season still lists picks that were used long ago.
+    is_expired = pick.season < get_utc_now().year
+    generic_pick = None if is_expired else catalog.get_generic_pick(pick.season, pick.round, tier)
     origin_id = uuid5(league.id, pick.original_team_external_id)
     tier_label = f" {tier.capitalize()}" if generic_pick and _is_next_draft(pick, catalog) else ""
     asset = Asset(

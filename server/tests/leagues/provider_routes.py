@@ -22,7 +22,7 @@ def build_sleeper_league(league_id=SLEEPER_ID, **overrides):
 
 def build_sleeper_routes(rosters=(["1"], ["2"], ["3"]), traded_picks=(), drafts=(), **overrides):
     """`rosters` holds each team's player IDs, or a dictionary of its roster fields."""
-    league = build_sleeper_league(**overrides)
+    league = build_sleeper_league(total_rosters=len(rosters), **overrides)
     path = f"/v1/league/{league['league_id']}"
     return {
         path: league,

@@ -74,6 +74,14 @@ def test_round_five_has_no_value(client):
     assert (pick["name"], pick["dynastyValue"]) == (f"{SEASON} 5th", 0)
 
 
+def test_pick_of_a_past_year_has_no_value(client, server):
+    server.routes = build_routes(season="2020")
+
+    pick = list_picks(post_import(client).json, 0)[0]
+
+    assert (pick["name"], pick["dynastyValue"]) == ("2021 1st", 0)
+
+
 def test_pick_keeps_its_id_when_its_tier_changes(client, server):
     league = post_import(client).json
     server.routes = build_routes([["3"], ["2"], ["1"]])

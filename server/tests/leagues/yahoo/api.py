@@ -1,11 +1,28 @@
 """Requests that the Yahoo tests share."""
 
+from itertools import count
 from urllib.parse import parse_qsl, urlsplit
+
+from pydantic import SecretStr
 
 from tests.leagues.api import post_import
 from tests.leagues.provider_routes import YAHOO_KEY
 
 TOKEN_PATH = "/oauth2/get_token"
+
+
+def configure_yahoo(config, server):
+    """Make `server` issue the tokens access-1 and refresh-1, then access-2 and refresh-2."""
+    config.yahoo_client_id = "client-id"
+    config.yahoo_client_secret = SecretStr("client-secret")
+    config.yahoo_redirect_uri = "https://api.faircatch.test/yahoo/callback"
+    serial_numbers = count(1)
+
+    def issue_tokens(_request):
+        number = next(serial_numbers)
+        return {"access_token": f"access-{number}", "refresh_token": f"refresh-{number}"}
+
+    server.routes[TOKEN_PATH] = issue_tokens
 
 
 def parse_query(url):
