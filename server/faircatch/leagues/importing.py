@@ -56,13 +56,12 @@ def refresh_league(user: User, league_id: UUID) -> League:
 
     fetched_league = _fetch_league(user, reference, follow_renewals=True)
     lock_user(user)
-    league = lock_owned_league(user, league_id)
     if any(
-        other_league is not league and _has_external_id(other_league, fetched_league)
+        other_league.id != league_id and _has_external_id(other_league, fetched_league)
         for other_league in _list_provider_leagues(user, league.provider)
     ):
         raise LeagueAlreadySavedError("This league's current season is saved as another league.")
-    return _save_league(league, fetched_league)
+    return _save_league(lock_owned_league(user, league_id), fetched_league)
 
 
 def list_sleeper_leagues(username: str) -> Sequence[ProviderLeagueSummary]:
@@ -96,7 +95,8 @@ def _fetch_league(
 
 
 def _list_provider_leagues(user: User, provider: Provider) -> Sequence[League]:
-    return db.session.scalars(select(League).filter_by(owner_id=user.id, provider=provider)).all()
+    query = select(League).filter_by(owner_id=user.id, provider=provider)
+    return db.session.scalars(query.execution_options(populate_existing=True)).all()
 
 
 def _has_external_id(league: League, fetched_league: ProviderLeague) -> bool:

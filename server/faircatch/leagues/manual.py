@@ -47,7 +47,6 @@ def create_manual_league(
         format=league_format,
         teams=[_build_team(team_name, index) for index, team_name in enumerate(team_names)],
     )
-    apply_default_lineup(league)
     db.session.add(league)
     return _commit_edit(league)
 
@@ -104,7 +103,10 @@ def replace_roster(
 
 def apply_default_lineup(league: League) -> None:
     league.slots = build_default_slots(league.sport, league.qb_format)
-    league.roster_limit = compute_default_roster_limit(league.sport, league.format)
+    # A roster that the user entered shows that the real limit is at least that large.
+    active_counts = (sum(not item.is_reserve for item in team.players) for team in league.teams)
+    default_limit = compute_default_roster_limit(league.sport, league.format)
+    league.roster_limit = max(default_limit, *active_counts)
 
 
 def require_manual(league: League) -> None:
@@ -119,6 +121,7 @@ def _lock_manual_league(user: User, league_id: UUID) -> League:
 
 
 def _commit_edit(league: League) -> League:
+    apply_default_lineup(league)
     league.synced_at = get_utc_now()
     commit_league_change(league)
     return league
@@ -126,7 +129,7 @@ def _commit_edit(league: League) -> League:
 
 def _build_team(name: str, sort_index: int) -> Team:
     team_id = uuid4()
-    return Team(id=team_id, external_id=str(team_id), sort_index=sort_index, name=name)
+    return Team(id=team_id, external_id=str(team_id), sort_index=sort_index, name=name, players=())
 
 
 def _get_team(league: League, team_id: UUID) -> Team:

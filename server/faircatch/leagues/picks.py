@@ -21,8 +21,10 @@ def compute_pick_tier(power_rank: int | None, team_count: int) -> PickTier:
     """Return the tier of a pick whose original team has `power_rank`."""
     if power_rank is None:
         return PickTier.MID
+    # While a league that lost teams is being reranked, a stored rank can exceed `team_count`.
+    rank = min(power_rank, team_count)
     # Using the rank's midpoint keeps the early and late tiers equal in size.
-    return TIERS_STRONGEST_FIRST[3 * (2 * power_rank - 1) // (2 * team_count)]
+    return TIERS_STRONGEST_FIRST[3 * (2 * rank - 1) // (2 * team_count)]
 
 
 def build_pick_asset(

@@ -5,7 +5,7 @@ import pytest
 from faircatch.providers.types import Provider
 from faircatch.valuation.types import Sport
 from tests.leagues.factories import create_league
-from tests.players.factories import create_generic_picks, create_player
+from tests.players.factories import build_player, create_generic_picks, create_player, store_players
 
 BODY = {
     "name": " Office League ",
@@ -119,6 +119,14 @@ def test_roster_is_stored_with_reserves_and_reranks_the_teams(client, league):
     team = response.json["teams"][2]
     assert (team["playerIds"], team["reservePlayerIds"]) == ([first_id, second_id], [second_id])
     assert team["powerRank"] == 1
+
+
+def test_roster_limit_grows_to_the_largest_roster(client, league):
+    players = store_players([build_player() for _ in range(league["rosterLimit"] + 3)])
+
+    response = put_roster(client, league, 0, [player.id for player in players])
+
+    assert response.json["rosterLimit"] == len(players)
 
 
 def test_team_can_keep_its_own_player(client, league):

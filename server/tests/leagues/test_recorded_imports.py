@@ -62,7 +62,10 @@ def test_imported_league_matches_its_expected_values(client, server, case):
     league = import_case(client, server, case)
 
     for name in FORMAT_FIELD_NAMES:
-        assert (league[to_camel(name)], league["detected"][to_camel(name)]) == (expected[name], True)
+        assert (league[to_camel(name)], league["detected"][to_camel(name)]) == (
+            expected[name],
+            True,
+        )
     assert league["teamCount"] == expected["team_count"]
     assert Counter(slot["label"] for slot in league["slots"]) == expected["starting_slots"]
     assert len(set(list_player_ids(league))) == expected["rostered_player_count"]
