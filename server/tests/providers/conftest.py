@@ -1,3 +1,5 @@
+import socket
+
 import pytest
 from pydantic import SecretStr
 
@@ -16,3 +18,11 @@ def yahoo_credentials(config):
     config.yahoo_client_id = "client-id"
     config.yahoo_client_secret = SecretStr("client-secret")
     config.yahoo_redirect_uri = "https://api.faircatch.test/yahoo/callback"
+
+
+@pytest.fixture
+def unused_port():
+    """A loopback port that refuses connections: it is bound, and nothing listens on it."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        yield bound_socket.getsockname()[1]

@@ -5,8 +5,8 @@ requests leave room in it for one import, so they never delay the user who is wa
 """
 
 import math
-import time
 from functools import cache
+from time import sleep
 
 from limits import RateLimitItem, RateLimitItemPerSecond
 from limits.errors import StorageError
@@ -29,7 +29,7 @@ def reserve_import_requests(deadline: Deadline) -> None:
 
 
 def reserve_background_request(deadline: Deadline) -> None:
-    time.sleep(get_config().fleaflicker_request_interval_seconds)
+    sleep(get_config().fleaflicker_request_interval_seconds)
     _wait_for_budget(deadline, request_count=1, spare_count=IMPORT_REQUEST_COUNT)
 
 
@@ -52,7 +52,7 @@ def _wait_for_budget(deadline: Deadline, request_count: int, spare_count: int) -
             is_reserved = _try_reserve(_process_limiter, limit, request_count, spare_count)
         if is_reserved:
             return
-        time.sleep(min(POLL_INTERVAL_SECONDS, deadline.get_remaining_seconds()))
+        sleep(min(POLL_INTERVAL_SECONDS, deadline.get_remaining_seconds()))
 
 
 def _try_reserve(

@@ -15,8 +15,10 @@ from faircatch.providers.payloads import (
     Season,
     SlotCount,
 )
+from faircatch.providers.types import Provider
+from faircatch.providers.user_input import LEAGUE_ID_PATTERNS
 
-LeagueKey = Annotated[str, Field(pattern=r"^[0-9]{1,6}\.l\.[0-9]{1,12}$")]
+LeagueKey = Annotated[str, Field(pattern=f"^{LEAGUE_ID_PATTERNS[Provider.YAHOO].pattern}$")]
 
 
 class YahooPayload(Payload):
