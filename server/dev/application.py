@@ -6,8 +6,8 @@ from flask import Flask
 from flask_cors import CORS
 
 from dev.backends import Settings
-from dev.fake_providers.value_feeds import MLB_REFERENCE_LEAGUE_ID
 from dev.fake_store import create_dev_services
+from dev.sample_leagues import FLEAFLICKER_MLB_LEAGUE
 from faircatch.app import create_app
 from faircatch.config import Config
 from faircatch.database import db
@@ -27,7 +27,7 @@ def build_fake_provider_settings(fakes_url: str, api_url: str) -> Settings:
         "sleeper_base_url": fakes_url,
         "fleaflicker_base_url": fakes_url,
         "fleaflicker_request_interval_seconds": 0,
-        "mlb_reference_league_id": MLB_REFERENCE_LEAGUE_ID,
+        "mlb_reference_league_id": FLEAFLICKER_MLB_LEAGUE.external_id,
         "yahoo_login_base_url": fakes_url,
         "yahoo_api_base_url": fakes_url,
         "yahoo_client_id": "sample-client-id",

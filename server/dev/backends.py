@@ -8,6 +8,7 @@ from uuid import uuid4
 
 import psycopg
 from redis import Redis, RedisError
+from sqlalchemy import make_url
 
 from dev.databases import (
     connect_to_server,
@@ -29,7 +30,8 @@ def open_persistent_backend() -> Iterator[Settings]:
     yield {
         "database_url": get_database_url(),
         "redis_url": get_redis_url(),
-        "redis_key_prefix": "faircatch-dev",
+        # A worker must not take the tasks of a server that uses another database.
+        "redis_key_prefix": f"dev-{make_url(get_database_url()).database}",
     }
 
 
@@ -70,7 +72,7 @@ def open_memory_backend() -> Iterator[Settings]:
         yield {
             "database_url": f"sqlite:///{database_uri}&uri=true",
             "database_engine_options": {"creator": connect, "max_overflow": -1},
-            "redis_url": "memory://",
+            "redis_url": "memory://localhost",
             "socket_queue_url": None,
             "run_tasks_inline": True,
         }

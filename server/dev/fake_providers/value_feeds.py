@@ -17,7 +17,6 @@ from faircatch.valuation.types import Sport
 
 SAMPLE_SEASON = 2026
 SAMPLE_DAY = date(2027, 1, 1)
-MLB_REFERENCE_LEAGUE_ID = "900"
 LISTING_PAGE_SIZE = 30
 GAME_COUNT = 16
 MIN_POINTS_PER_GAME = {"QB": 12, "RB": 6, "WR": 7, "TE": 5}
@@ -74,16 +73,6 @@ def list_fleaflicker_players() -> dict[str, Any]:
     if end < len(players):
         page["resultOffsetNext"] = end
     return page
-
-
-@blueprint.before_app_request
-def send_reference_rosters() -> dict[str, Any] | None:
-    """Answer for the reference league only. The sample leagues own the route itself."""
-    is_reference_league = request.args.get("league_id") == MLB_REFERENCE_LEAGUE_ID
-    if request.path != "/api/FetchLeagueRosters" or not is_reference_league:
-        return None
-    entries = [_build_listing_entry(player) for player in get_sample_players(Sport.MLB)[:25]]
-    return {"rosters": [{"players": [{"proPlayer": entry["proPlayer"]} for entry in entries]}]}
 
 
 def build_sleeper_entry(player: SamplePlayer) -> dict[str, Any]:

@@ -10,6 +10,7 @@ class FeedSizes:
     """Entry counts by feed name, for the last successful refresh and for the running one."""
 
     previous: dict[str, int]
+    is_first_refresh: bool
     current: dict[str, int] = field(default_factory=dict)
 
     def check_size(self, feed_name: str, size: int, *, may_shrink: bool = False) -> None:

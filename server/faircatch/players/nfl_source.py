@@ -34,7 +34,7 @@ def fetch_nfl_assets(feed_sizes: FeedSizes, today: date) -> list[ValuedAsset]:
     try:
         inputs = _fetch_inputs(feed_sizes)
     except ProviderUnavailableError as error:
-        if feed_sizes.previous:
+        if not feed_sizes.is_first_refresh:
             raise
         logger.warning("values_ranked_by_search_rank", reason=error.reason)
         inputs = _build_search_rank_inputs(players)

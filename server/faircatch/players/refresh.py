@@ -3,7 +3,6 @@
 import structlog
 
 from faircatch.database import get_utc_now
-from faircatch.players.feed_sizes import FeedSizes
 from faircatch.players.mlb_source import fetch_mlb_assets
 from faircatch.players.nfl_source import fetch_nfl_assets
 from faircatch.players.storage import load_feed_sizes, store_values
@@ -23,7 +22,7 @@ def refresh_values(sport: Sport) -> int:
         ApiError: a feed failed, or is empty, malformed or under half of its previous size.
     """
     now = get_utc_now()
-    feed_sizes = FeedSizes(previous=load_feed_sizes(sport))
+    feed_sizes = load_feed_sizes(sport)
     assets = FETCH_ASSETS_BY_SPORT[sport](feed_sizes, now.date())
     store_values(sport, assets, feed_sizes.current, now)
     logger.info("values_refreshed", sport=sport, asset_count=len(assets))

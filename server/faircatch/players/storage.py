@@ -10,6 +10,7 @@ from sqlalchemy import delete, select
 
 from faircatch.database import db
 from faircatch.players.curves import rank_descending
+from faircatch.players.feed_sizes import FeedSizes
 from faircatch.players.models import Player, ValueRefresh, ValueSnapshot
 from faircatch.players.trends import get_first_trend_day
 from faircatch.valuation.types import PICK_POSITION, Asset, Sport
@@ -21,11 +22,11 @@ class ValuedAsset:
     provider_ids: Mapping[str, str | None]
 
 
-def load_feed_sizes(sport: Sport) -> dict[str, int]:
+def load_feed_sizes(sport: Sport) -> FeedSizes:
     """Return the last refresh's feed sizes, and end the transaction before any download."""
-    feed_sizes = db.session.scalar(select(ValueRefresh.feed_sizes).filter_by(sport=sport))
+    sizes = db.session.scalar(select(ValueRefresh.feed_sizes).filter_by(sport=sport))
     db.session.commit()
-    return feed_sizes or {}
+    return FeedSizes(previous=sizes or {}, is_first_refresh=sizes is None)
 
 
 def store_values(
