@@ -2,6 +2,7 @@
 
 from sqlalchemy import delete
 
+from faircatch.ai.models import AiRequest
 from faircatch.database import db
 from faircatch.events import Event, emit_to_user
 from faircatch.leagues.models import League
@@ -19,17 +20,20 @@ def purge_yahoo_data() -> dict[str, int]:
     league_owner_ids = db.session.scalars(
         delete(League).filter_by(provider=Provider.YAHOO).returning(League.owner_id)
     ).all()
-    trade_owner_ids = db.session.scalars(
-        delete(Trade).filter_by(league_provider=Provider.YAHOO).returning(Trade.owner_id)
+    trades = db.session.execute(
+        delete(Trade).filter_by(league_provider=Provider.YAHOO).returning(Trade.owner_id, Trade.id)
     ).all()
+    # A breakdown requested after its trade's league was deleted has no league to cascade from.
+    for owner_id, trade_id in trades:
+        db.session.execute(delete(AiRequest).filter_by(user_id=owner_id, target_id=str(trade_id)))
     db.session.commit()
 
     for owner_id in set(league_owner_ids):
         emit_to_user(owner_id, Event.LEAGUE_UPDATED)
-    for owner_id in set(trade_owner_ids):
+    for owner_id in {trade.owner_id for trade in trades}:
         emit_to_user(owner_id, Event.TRADES_UPDATED)
     return {
         "connections": len(connection_owner_ids),
         "leagues": len(league_owner_ids),
-        "trades": len(trade_owner_ids),
+        "trades": len(trades),
     }

@@ -1,7 +1,12 @@
 from uuid import UUID
 
+from sqlalchemy import select
+
+from faircatch.ai.models import AiRequest, ReportKind
+from faircatch.database import db
 from faircatch.leagues.service import get_owned_league
 from faircatch.leagues.snapshot import load_league_snapshot
+from faircatch.providers.types import Provider
 from faircatch.valuation.types import Sport
 from tests.leagues.api import get_extra_asset, list_leagues, patch_league, post_refresh
 from tests.leagues.factories import create_league
@@ -94,3 +99,21 @@ def test_purge_removes_yahoo_data_and_nothing_else(app, connected_client, user, 
     assert [league["id"] for league in list_leagues(client)] == [manual_id]
     assert [trade["leagueId"] for trade in client.get("/trades").json["trades"]] == [manual_id]
     assert not is_connected(client)
+
+
+def test_purge_removes_the_reports_on_yahoo_leagues_and_trades(app, client, user):
+    league_id = create_league(user, provider=Provider.YAHOO).id
+    trade_id = client.post("/trades", json=build_trade_body(leagueId=str(league_id))).json["id"]
+    shared_fields = {"user_id": user.id, "kind": ReportKind.BREAKDOWN, "body": {}}
+    db.session.add_all(
+        [
+            AiRequest(target_id="unsaved", league_id=league_id, **shared_fields),
+            AiRequest(target_id=trade_id, **shared_fields),
+            AiRequest(target_id="unrelated", **shared_fields),
+        ]
+    )
+    db.session.commit()
+
+    app.test_cli_runner().invoke(args=["purge-yahoo"])
+
+    assert db.session.scalars(select(AiRequest.target_id)).all() == ["unrelated"]
