@@ -3,6 +3,7 @@
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from functools import lru_cache
+from operator import attrgetter
 
 from faircatch.valuation.adjusted_value import compute_adjusted_value
 from faircatch.valuation.types import Asset, LeagueFormat, Slot
@@ -19,6 +20,9 @@ class RosterAsset:
     # The slots that accept the asset, in order of preference. Empty for a reserve or a pick.
     slot_indexes: tuple[int, ...]
     is_reserve: bool
+    age: int | None
+    # Stored, because the idea search sorts each roster hundreds of times.
+    sort_key: tuple[int, str]
 
 
 # The starter in each slot, in the league's slot order; None for an empty slot.
@@ -29,18 +33,21 @@ def build_roster_asset(
     asset: Asset, league_format: LeagueFormat, slots: tuple[Slot, ...], *, is_reserve: bool = False
 ) -> RosterAsset:
     positions = asset.eligible_positions or (asset.position,)
+    value = compute_adjusted_value(asset, league_format)
     return RosterAsset(
         id=asset.id,
-        value=compute_adjusted_value(asset, league_format),
+        value=value,
         positions=positions,
         slot_indexes=() if is_reserve else _list_slot_indexes(positions, slots),
         is_reserve=is_reserve,
+        age=asset.age,
+        sort_key=(-value, asset.id),
     )
 
 
 def sort_by_value(assets: Iterable[RosterAsset]) -> list[RosterAsset]:
     """Return `assets` by descending value, then by ascending ID."""
-    return sorted(assets, key=lambda asset: (-asset.value, asset.id))
+    return sorted(assets, key=attrgetter("sort_key"))
 
 
 def find_best_lineup(players: Iterable[RosterAsset], slot_count: int) -> Lineup:
@@ -52,10 +59,14 @@ def find_best_lineup(players: Iterable[RosterAsset], slot_count: int) -> Lineup:
     """
     lineup: Lineup = [None] * slot_count
     visited_indexes: set[int] = set()
+    empty_slot_count = slot_count
     for player in sort_by_value(players):
         # A failed search changes nothing, so the slots that it visited need no second search.
         if _assign_slot(player, lineup, visited_indexes):
             visited_indexes.clear()
+            empty_slot_count -= 1
+            if empty_slot_count == 0:
+                break
     return lineup
 
 

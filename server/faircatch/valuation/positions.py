@@ -49,10 +49,10 @@ def sum_starter_values_by_group(lineup: Lineup, slots: Sequence[Slot]) -> Counte
 
 
 def compute_percentile(values: Sequence[int], percentile: int) -> float:
-    """Interpolate linearly between the two nearest of `values`; return 0 when there are none."""
+    """Return the linearly interpolated `percentile`, a multiple of 20; 0 without `values`."""
     if len(values) < 2:
         return sum(values)
-    return quantiles(values, n=100, method="inclusive")[percentile - 1]
+    return quantiles(values, n=5, method="inclusive")[percentile // 20 - 1]
 
 
 def analyze_positions(

@@ -1,6 +1,6 @@
 import pytest
 
-from benchmarks.insights_leagues import parse_slots
+from benchmarks.insights.leagues import parse_slots
 from tests.leagues.factories import build_team, create_league
 from tests.players.factories import build_player, store_players
 

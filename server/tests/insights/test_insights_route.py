@@ -92,7 +92,7 @@ def test_changing_the_format_recomputes_the_result(client, league):
 
     client.patch(f"/leagues/{league.id}", json={"ppr": 0})
 
-    assert get_insights(client, league)["teams"][0]["starterValue"] == 5500 + 1012
+    assert get_insights(client, league)["teams"][0]["totalValue"] == 5500 + 4510 + 1012
 
 
 def test_new_player_values_recompute_the_result(client, league, players):

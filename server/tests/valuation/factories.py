@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-from benchmarks.insights_leagues import parse_slots
+from benchmarks.insights.leagues import parse_slots
 from faircatch.valuation.league_analysis import analyze_league
 from faircatch.valuation.types import (
     PICK_POSITION,

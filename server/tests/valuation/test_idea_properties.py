@@ -3,14 +3,15 @@ from random import Random
 
 import pytest
 
-from benchmarks.insights_exhaustive import ExhaustiveSearch
-from benchmarks.insights_leagues import MLB_POSITION_POOL, NFL_POSITION_POOL, generate_league
-from faircatch.valuation.ideas.bounds import compute_surpluses
+from benchmarks.insights.exhaustive_search import ExhaustiveSearch
+from benchmarks.insights.leagues import MLB_POSITION_POOL, NFL_POSITION_POOL, generate_league
+from faircatch.valuation.ideas.bounds import LineupBounds
 from faircatch.valuation.ideas.finder import (
     find_incoming_ideas,
     find_outgoing_ideas,
     find_trade_ideas,
 )
+from faircatch.valuation.ideas.packages import list_packages
 from faircatch.valuation.league_analysis import analyze_league
 from faircatch.valuation.roster import apply_trade
 from faircatch.valuation.trade import TradeAsset, evaluate_trade
@@ -106,16 +107,18 @@ def test_an_idea_has_the_gap_and_verdict_of_its_evaluation(generate_analysis):
         assert evaluation.gap <= Fraction(1, 10)
 
 
-def test_the_surplus_bound_is_never_below_the_lineup_change(generate_analysis):
+def test_no_bound_is_below_the_lineup_change(generate_analysis):
     random = Random(0)
     for seed in range(100):
         analysis = generate_analysis(seed, team_count=2, player_count=random.randint(3, 14))
         roster, other_roster = (team.roster for team in analysis.teams.values())
-        surpluses = compute_surpluses(roster, roster.assets + other_roster.assets)
+        bounds = LineupBounds(roster)
+        packages, other_packages = list_packages(roster.assets), list_packages(other_roster.assets)
         for _ in range(10):
-            given = random.sample(roster.assets, random.randint(1, 3))
-            received = random.sample(other_roster.assets, random.randint(1, 3))
+            given, received = random.choice(packages), random.choice(other_packages)
 
-            delta = apply_trade(roster, given, received).starter_value - roster.starter_value
+            traded_roster = apply_trade(roster, given.assets, received.assets)
 
-            assert delta <= sum(map(surpluses.get, received)) - sum(map(surpluses.get, given))
+            delta = traded_roster.starter_value - roster.starter_value
+            assert delta <= bounds.compute_loose_bound(given, received)
+            assert delta <= bounds.compute_tight_bound(given, received)

@@ -1,38 +1,73 @@
-"""An upper bound on a trade's lineup change that needs no lineup search.
+"""Upper bounds on a trade's lineup change, much cheaper than a lineup search for each trade.
 
-An asset's surplus for a team is what a copy of it would add to that team's current lineup: its
-value minus the value of the starter that it would displace, or 0. For any trade,
-
-    lineup change <= surplus of the assets received - surplus of the assets given.
-
-Receiving two players adds at most the sum of their surpluses, because they may displace the same
-starter. Giving a starter costs at least his surplus, because his replacement is no better than the
-weakest starter. Formally, the displaced values are an optimal dual solution of the assignment.
+An asset's surplus over a lineup is what a copy of it would add: its value minus the value of the
+starter that it would displace, or 0. Several assets add at most the sum of their surpluses, because
+they may displace the same starter.
 """
 
-from collections.abc import Iterable
-from dataclasses import replace
+from functools import cache
 
-from faircatch.valuation.lineup import RosterAsset, find_best_lineup, sum_values
+from faircatch.valuation.ideas.packages import Package
+from faircatch.valuation.lineup import Lineup, RosterAsset, find_best_lineup, sum_values
 from faircatch.valuation.roster import Roster
 
 
-def compute_surpluses(roster: Roster, assets: Iterable[RosterAsset]) -> dict[RosterAsset, int]:
-    displaced_values: dict[tuple[int, ...], int] = {}
-    surpluses = {}
-    for asset in assets:
-        # The displaced starter depends only on the slots that accept the asset.
-        if asset.slot_indexes not in displaced_values:
-            displaced_values[asset.slot_indexes] = _compute_displaced_value(roster, asset)
-        is_eligible = bool(asset.slot_indexes)
-        surpluses[asset] = is_eligible * max(0, asset.value - displaced_values[asset.slot_indexes])
-    return surpluses
+class SurplusTable(dict[RosterAsset, int]):
+    """Maps any asset to its surplus over `lineup`, computed on first use."""
+
+    def __init__(self, lineup: Lineup) -> None:
+        self._lineup = lineup
+        self._displaced_values: dict[tuple[int, ...], int] = {}
+
+    def __missing__(self, asset: RosterAsset) -> int:
+        slot_indexes = asset.slot_indexes
+        if not slot_indexes:
+            return 0
+        if slot_indexes not in self._displaced_values:
+            self._displaced_values[slot_indexes] = self._find_displaced_value(slot_indexes)
+        self[asset] = max(0, asset.value - self._displaced_values[slot_indexes])
+        return self[asset]
+
+    def sum_surpluses(self, package: Package) -> int:
+        return sum(map(self.__getitem__, package.assets))
+
+    def _find_displaced_value(self, slot_indexes: tuple[int, ...]) -> int:
+        """Return the lowest starter value that a chain of moves from `slot_indexes` reaches."""
+        reached_indexes = list(slot_indexes)
+        values = []
+        for index in reached_indexes:
+            starter = self._lineup[index]
+            if starter is None:
+                return 0
+            values.append(starter.value)
+            reached_indexes += [
+                each for each in starter.slot_indexes if each not in reached_indexes
+            ]
+        return min(values)
 
 
-def _compute_displaced_value(roster: Roster, asset: RosterAsset) -> int:
-    """Return the value that leaves the lineup when a player in the slots of `asset` starts."""
-    starter_value = roster.starter_value
-    forced_starter = replace(asset, value=starter_value + 1)
-    players = [forced_starter, *filter(None, roster.lineup)]
-    lineup = find_best_lineup(players, len(roster.lineup))
-    return starter_value + forced_starter.value - sum_values(lineup)
+class LineupBounds:
+    """Two upper bounds on the change in the starter value of `roster`."""
+
+    def __init__(self, roster: Roster) -> None:
+        self._roster = roster
+        self._starter_value = roster.starter_value
+        self.get_surplus = cache(SurplusTable(roster.lineup).sum_surpluses)
+        self._removals: dict[Package, tuple[int, SurplusTable]] = {}
+
+    def compute_loose_bound(self, given: Package, received: Package) -> int:
+        """Needs no lineup search: giving an asset costs at least its surplus.
+
+        This holds for any mix of assets, because the displaced values are an optimal dual solution
+        of the assignment of players to slots.
+        """
+        return self.get_surplus(received) - self.get_surplus(given)
+
+    def compute_tight_bound(self, given: Package, received: Package) -> int:
+        """Needs one lineup search for each `given`. It is exact when one player is received."""
+        if given not in self._removals:
+            kept = [asset for asset in self._roster.assets if asset not in given.assets]
+            lineup = find_best_lineup(kept, len(self._roster.lineup))
+            self._removals[given] = self._starter_value - sum_values(lineup), SurplusTable(lineup)
+        loss, surpluses = self._removals[given]
+        return surpluses.sum_surpluses(received) - loss

@@ -1,54 +1,26 @@
 """The conditions that make a proposed trade an idea, and the score that orders ideas."""
 
-from dataclasses import dataclass
-
 from faircatch.valuation.ideas.packages import Package
+from faircatch.valuation.ideas.plausibility import (
+    compute_min_gain,
+    compute_min_partner_delta,
+    has_plausible_assets,
+)
+from faircatch.valuation.ideas.types import (
+    LINEUP_GAIN_TIER,
+    VALUE_GAIN_TIER,
+    IdeaQuery,
+    Proposal,
+    Rating,
+)
 from faircatch.valuation.league_analysis import TeamAnalysis
-from faircatch.valuation.lineup import Lineup, RosterAsset, find_best_lineup, sum_values
+from faircatch.valuation.lineup import Lineup
 from faircatch.valuation.lineup_impact import list_emptied_slot_indexes
 from faircatch.valuation.positions import sum_starter_values_by_group
-from faircatch.valuation.types import Slot
+from faircatch.valuation.roster import Roster, apply_trade, list_drops
+from faircatch.valuation.types import LeagueSnapshot
 
-LINEUP_GAIN_TIER = 1
-VALUE_GAIN_TIER = 2
 EXTRA_ASSET_FACTOR = 0.85
-
-
-@dataclass(frozen=True, slots=True)
-class IdeaQuery:
-    """Whose ideas to find, and around which asset. At most one of the two assets is set."""
-
-    team: TeamAnalysis
-    slots: tuple[Slot, ...]
-    outgoing_asset: RosterAsset | None = None
-    incoming_asset: RosterAsset | None = None
-    requires_lineup_gain: bool = True
-
-    @property
-    def requires_fixed_position(self) -> bool:
-        return self.outgoing_asset is None and self.incoming_asset is None
-
-
-@dataclass(frozen=True, slots=True)
-class Proposal:
-    """A trade from the user's point of view."""
-
-    partner: TeamAnalysis
-    give: Package
-    get: Package
-
-    @property
-    def partner_net_value(self) -> int:
-        received_value = self.give.get_counted_value(len(self.get.assets))
-        return received_value - self.get.get_counted_value(len(self.give.assets))
-
-
-@dataclass(frozen=True, slots=True)
-class Rating:
-    tier: int
-    fit_score: float
-    # The needed position whose starter value rises; None when the query requires none.
-    fixed_position: str | None = None
 
 
 def list_needed_positions(team: TeamAnalysis) -> list[str]:
@@ -76,38 +48,48 @@ def compute_fit_score(user_delta: int, partner_delta: int, asset_count: int) -> 
 
 def rate_proposal(query: IdeaQuery, proposal: Proposal) -> Rating | None:
     """Return the rating of a value-balanced `proposal`, or None when it fails a condition."""
-    team, partner, give, get = query.team, proposal.partner, proposal.give, proposal.get
-
-    partner_lineup = _find_lineup_after_trade(partner, given=get, received=give)
-    partner_delta = sum_values(partner_lineup) - partner.starter_value
-    if partner_delta > 0 and give.main_asset in partner_lineup:
-        tier = LINEUP_GAIN_TIER
-    elif proposal.partner_net_value >= 0:
-        tier = VALUE_GAIN_TIER
-    else:
-        return None
-    if list_emptied_slot_indexes(partner.roster.lineup, partner_lineup):
+    partner, give, get = proposal
+    if not has_plausible_assets(query, proposal):
         return None
 
-    user_lineup = _find_lineup_after_trade(team, given=give, received=get)
-    user_delta = sum_values(user_lineup) - team.starter_value
-    if query.requires_lineup_gain and user_delta <= 0:
+    user_roster = _apply_valid_trade(query.snapshot, query.team.roster, given=give, received=get)
+    if user_roster is None:
         return None
-    if list_emptied_slot_indexes(team.roster.lineup, user_lineup):
+    user_delta = user_roster.starter_value - query.team.starter_value
+    if user_delta < query.min_lineup_delta:
         return None
-
     fixed_position = None
     if query.requires_fixed_position:
-        fixed_position = _find_fixed_position(query, proposal, user_lineup)
+        fixed_position = _find_fixed_position(query, proposal, user_roster.lineup)
         if fixed_position is None:
             return None
-    fit_score = compute_fit_score(user_delta, partner_delta, len(give.assets) + len(get.assets))
-    return Rating(tier, fit_score, fixed_position)
+
+    partner_roster = _apply_valid_trade(query.snapshot, partner.roster, given=get, received=give)
+    if partner_roster is None:
+        return None
+    partner_delta = partner_roster.starter_value - partner.starter_value
+    is_lineup_gain = partner_delta > 0 and give.main_asset in partner_roster.lineup
+    is_worth_lost_value = is_lineup_gain and partner_delta >= compute_min_gain(partner)
+    if proposal.partner_net_value < 0 and not is_worth_lost_value:
+        return None
+    if partner_delta < compute_min_partner_delta(query, partner):
+        return None
+    return Rating(
+        LINEUP_GAIN_TIER if is_lineup_gain else VALUE_GAIN_TIER,
+        compute_fit_score(user_delta, partner_delta, len(give.assets) + len(get.assets)),
+        fixed_position,
+    )
 
 
-def _find_lineup_after_trade(team: TeamAnalysis, *, given: Package, received: Package) -> Lineup:
-    players = [asset for asset in team.roster.assets if asset not in given.assets]
-    return find_best_lineup([*players, *received.assets], len(team.roster.lineup))
+def _apply_valid_trade(
+    snapshot: LeagueSnapshot, roster: Roster, *, given: Package, received: Package
+) -> Roster | None:
+    """Return `roster` after the trade; None when that empties a slot or drops a received player."""
+    traded_roster = apply_trade(roster, given.assets, received.assets)
+    if list_emptied_slot_indexes(roster.lineup, traded_roster.lineup):
+        return None
+    drops = list_drops(roster, traded_roster, snapshot.roster_limit)
+    return None if any(player in received.assets for player in drops) else traded_roster
 
 
 def _find_fixed_position(query: IdeaQuery, proposal: Proposal, lineup: Lineup) -> str | None:
@@ -115,7 +97,7 @@ def _find_fixed_position(query: IdeaQuery, proposal: Proposal, lineup: Lineup) -
     player = proposal.get.main_asset
     if player not in lineup:
         return None
-    values = sum_starter_values_by_group(lineup, query.slots)
+    values = sum_starter_values_by_group(lineup, query.snapshot.slots)
     gains = {
         position: values[position] - query.team.positions[position].starter_value
         for position in list_matching_positions(query.team, proposal.partner)

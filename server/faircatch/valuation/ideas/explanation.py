@@ -5,7 +5,12 @@ from dataclasses import dataclass
 from enum import StrEnum
 from hashlib import sha256
 
-from faircatch.valuation.ideas.conditions import LINEUP_GAIN_TIER, IdeaQuery, Proposal, Rating
+from faircatch.valuation.ideas.types import (
+    LINEUP_GAIN_TIER,
+    IdeaQuery,
+    Proposal,
+    Rating,
+)
 from faircatch.valuation.league_analysis import LeagueAnalysis
 from faircatch.valuation.lineup_impact import (
     AssetMove,

@@ -1,17 +1,25 @@
 """The entry points for trade ideas."""
 
-from faircatch.valuation.ideas.bounds import compute_surpluses
-from faircatch.valuation.ideas.conditions import IdeaQuery
+import math
+
+from faircatch.valuation.ideas.bounds import SurplusTable
 from faircatch.valuation.ideas.explanation import TradeIdea, build_idea
 from faircatch.valuation.ideas.packages import is_tradable
+from faircatch.valuation.ideas.plausibility import (
+    compute_min_gain,
+)
 from faircatch.valuation.ideas.search import search_proposals
+from faircatch.valuation.ideas.types import (
+    IdeaQuery,
+)
 from faircatch.valuation.league_analysis import LeagueAnalysis
 from faircatch.valuation.lineup import RosterAsset
 
 
 def find_trade_ideas(analysis: LeagueAnalysis, team_id: str) -> list[TradeIdea]:
     """Return the best trades that fix a weak position of the team, best first."""
-    return _find_ideas(analysis, IdeaQuery(analysis.teams[team_id], analysis.snapshot.slots))
+    team = analysis.teams[team_id]
+    return _find_ideas(analysis, IdeaQuery(analysis.snapshot, team, compute_min_gain(team)))
 
 
 def find_outgoing_ideas(
@@ -21,10 +29,7 @@ def find_outgoing_ideas(
     if not is_tradable(asset, analysis.snapshot.sport):
         return []
     query = IdeaQuery(
-        analysis.teams[team_id],
-        analysis.snapshot.slots,
-        outgoing_asset=asset,
-        requires_lineup_gain=False,
+        analysis.snapshot, analysis.teams[team_id], min_lineup_delta=-math.inf, outgoing_asset=asset
     )
     return _find_ideas(analysis, query)
 
@@ -39,12 +44,10 @@ def find_incoming_ideas(
     if not is_tradable(asset, analysis.snapshot.sport):
         return []
     team = analysis.teams[team_id]
-    query = IdeaQuery(
-        team,
-        analysis.snapshot.slots,
-        incoming_asset=asset,
-        requires_lineup_gain=compute_surpluses(team.roster, [asset])[asset] > 0,
-    )
+    min_gain = compute_min_gain(team)
+    is_upgrade = SurplusTable(team.roster.lineup)[asset] >= min_gain
+    min_delta = min_gain if is_upgrade else -math.inf
+    query = IdeaQuery(analysis.snapshot, team, min_delta, incoming_asset=asset)
     return _find_ideas(analysis, query)
 
 

@@ -3,6 +3,7 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from itertools import combinations
+from operator import attrgetter
 
 from faircatch.valuation.lineup import RosterAsset, sort_by_value
 from faircatch.valuation.positions import POSITION_GROUPS
@@ -15,8 +16,10 @@ MAX_PACKAGE_SIZE = 3
 MIN_ASSET_SHARE_PERCENT = 15
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True, eq=False)
 class Package:
+    """Instances compare by identity."""
+
     # By descending value.
     assets: tuple[RosterAsset, ...]
     value: int
@@ -51,12 +54,18 @@ def list_packages(
 
     With `required_asset`, which need not be in `candidates`, every package includes it.
     """
+    get_value = attrgetter("value")
     packages = []
     for assets in _combine_assets(candidates, required_asset):
-        value = sum([asset.value for asset in assets])
+        value = sum(map(get_value, assets))
         if 100 * assets[-1].value >= MIN_ASSET_SHARE_PERCENT * value:
             packages.append(Package(tuple(assets), value, _get_main_asset(assets)))
     return packages
+
+
+def list_packages_around(candidates: Sequence[RosterAsset], asset: RosterAsset) -> list[Package]:
+    """Return the packages in which `asset` is the most valuable, so that it is never a filler."""
+    return list_packages([each for each in candidates if each.value <= asset.value], asset)
 
 
 def _combine_assets(

@@ -1,64 +1,104 @@
-"""A best-first search that returns the same ideas as rating every proposal would."""
+"""A branch-and-bound search that returns the same ideas as rating every trade would."""
 
-import heapq
-from collections import Counter
-from typing import NamedTuple
+from faircatch.valuation.ideas.bounds import LineupBounds
+from faircatch.valuation.ideas.conditions import (
+    compute_fit_score,
+    list_matching_positions,
+    rate_proposal,
+)
+from faircatch.valuation.ideas.package_index import PackageIndex
+from faircatch.valuation.ideas.packages import (
+    Package,
+    list_candidates,
+    list_packages,
+    list_packages_around,
+)
+from faircatch.valuation.ideas.plausibility import (
+    compute_min_partner_delta,
+)
+from faircatch.valuation.ideas.ranking import IdeaRanking, RatedProposal, RatingKey
+from faircatch.valuation.ideas.types import (
+    LINEUP_GAIN_TIER,
+    VALUE_GAIN_TIER,
+    IdeaQuery,
+    Proposal,
+)
+from faircatch.valuation.league_analysis import LeagueAnalysis, TeamAnalysis
+from faircatch.valuation.roster import is_pick
 
-from faircatch.valuation.ideas.conditions import IdeaQuery, Proposal, Rating, rate_proposal
-from faircatch.valuation.ideas.proposals import generate_proposals
-from faircatch.valuation.league_analysis import LeagueAnalysis
-from faircatch.valuation.lineup import RosterAsset
 
-MAX_IDEA_COUNT = 10
-MAX_IDEAS_PER_PARTNER = 3
-
-
-class QueueEntry(NamedTuple):
-    # Unique, so that the heap never compares the other fields.
-    sort_key: tuple[int, float, list[str], list[str], int]
-    proposal: Proposal
-    rating: Rating
-    # False while `rating` is an upper bound.
-    is_exact: bool
+def search_proposals(analysis: LeagueAnalysis, query: IdeaQuery) -> list[RatedProposal]:
+    """Return the best proposals that meet every condition, best first."""
+    candidates = list_candidates(query.team.roster, query.snapshot.sport)
+    if query.outgoing_asset:
+        index = PackageIndex(list_packages_around(candidates, query.outgoing_asset))
+    else:
+        index = PackageIndex(list_packages(candidates))
+    user_bounds = LineupBounds(query.team.roster)
+    ranking = IdeaRanking(query)
+    for partner in analysis.teams.values():
+        if partner is not query.team:
+            _search_partner(query, partner, index, user_bounds, ranking)
+    return ranking.entries
 
 
-def search_proposals(analysis: LeagueAnalysis, query: IdeaQuery) -> list[tuple[Proposal, Rating]]:
-    """Return the best proposals that meet every condition, best first.
+def _search_partner(
+    query: IdeaQuery,
+    partner: TeamAnalysis,
+    index: PackageIndex,
+    user_bounds: LineupBounds,
+    ranking: IdeaRanking,
+) -> None:
+    """Add the trades with `partner` to `ranking`, rating only those that pass every bound."""
+    partner_bounds = LineupBounds(partner.roster)
+    min_partner_delta = compute_min_partner_delta(query, partner)
 
-    A proposal enters the queue with an upper bound, and is rated exactly only when it reaches the
-    front. An exact rating at the front precedes every remaining bound, so it is final.
-    """
-    queue = [
-        _build_entry(proposal, bound, is_exact=False)
-        for proposal, bound in generate_proposals(analysis, query)
-    ]
-    heapq.heapify(queue)
-    # A targeted asset has one owner and is in every idea, so its ideas differ in what is given.
-    partner_limit = MAX_IDEA_COUNT if query.incoming_asset else MAX_IDEAS_PER_PARTNER
-    used_assets: set[RosterAsset] = set()
-    count_by_partner: Counter[str] = Counter()
-    results: list[tuple[Proposal, Rating]] = []
-    while queue and len(results) < MAX_IDEA_COUNT:
-        _, proposal, rating, is_exact = heapq.heappop(queue)
-        main_asset = (proposal.give if query.incoming_asset else proposal.get).main_asset
-        if main_asset in used_assets or count_by_partner[proposal.partner.team_id] == partner_limit:
+    def can_qualify(user_delta: int, partner_delta: int, size: int, cutoff: RatingKey) -> bool:
+        """Return whether `size` assets with at most these lineup changes could reach `cutoff`."""
+        if user_delta < query.min_lineup_delta or partner_delta < min_partner_delta:
+            return False
+        tier = LINEUP_GAIN_TIER if partner_delta > 0 else VALUE_GAIN_TIER
+        return (tier, -compute_fit_score(user_delta, partner_delta, size)) <= cutoff
+
+    packages = _list_partner_packages(query, partner)
+    # The most useful packages come first, so that the cutoff rises early.
+    for get in sorted(packages, key=user_bounds.get_surplus, reverse=True):
+        cutoff = ranking.get_cutoff(partner, get)
+        # The best case for `get`: one asset in return, which the user does not miss.
+        max_gain = user_bounds.get_surplus(get)
+        if not can_qualify(max_gain, max_gain + 1, len(get.assets) + 1, cutoff):
             continue
-        if is_exact:
-            results.append((proposal, rating))
-            used_assets.add(main_asset)
-            count_by_partner[proposal.partner.team_id] += 1
-        elif exact_rating := rate_proposal(query, proposal):
-            heapq.heappush(queue, _build_entry(proposal, exact_rating, is_exact=True))
-    return results
+        for give in index.list_balanced_packages(get):
+            size = len(give.assets) + len(get.assets)
+            user_delta = user_bounds.compute_loose_bound(give, get)
+            partner_delta = partner_bounds.compute_loose_bound(get, give)
+            if not can_qualify(user_delta, partner_delta, size, cutoff):
+                continue
+            user_delta = min(user_delta, user_bounds.compute_tight_bound(give, get))
+            if not can_qualify(user_delta, partner_delta, size, cutoff):
+                continue
+            partner_delta = min(partner_delta, partner_bounds.compute_tight_bound(get, give))
+            if not can_qualify(user_delta, partner_delta, size, cutoff):
+                continue
+            proposal = Proposal(partner, give, get)
+            has_reason = partner_delta > 0 or proposal.partner_net_value >= 0
+            if has_reason and (rating := rate_proposal(query, proposal)):
+                ranking.add_proposal(proposal, rating)
+                cutoff = ranking.get_cutoff(partner, get)
 
 
-def _build_entry(proposal: Proposal, rating: Rating, *, is_exact: bool) -> QueueEntry:
-    sort_key = (
-        rating.tier,
-        -rating.fit_score,
-        proposal.give.get_sorted_ids(),
-        proposal.get.get_sorted_ids(),
-        # Some leagues roster one player on several teams.
-        proposal.partner.rank,
-    )
-    return QueueEntry(sort_key, proposal, rating, is_exact)
+def _list_partner_packages(query: IdeaQuery, partner: TeamAnalysis) -> list[Package]:
+    candidates = list_candidates(partner.roster, query.snapshot.sport)
+    if query.outgoing_asset:
+        return list_packages(candidates)
+    if query.incoming_asset:
+        is_owner = query.incoming_asset in partner.roster.assets
+        return list_packages_around(candidates, query.incoming_asset) if is_owner else []
+    positions = set(list_matching_positions(query.team, partner))
+    packages = []
+    for index, player in enumerate(candidates):
+        if player.slot_indexes and not positions.isdisjoint(player.positions):
+            # `player` must be the best player in the package, but a pick may be worth more.
+            others = [*filter(is_pick, candidates[:index]), *candidates[index + 1 :]]
+            packages += list_packages(others, player)
+    return packages
