@@ -5,6 +5,7 @@ import logging
 from flask import Flask
 from flask_cors import CORS
 
+from dev.app_link_relay import relay_app_link
 from dev.backends import Settings
 from dev.fake_store import create_dev_services
 from dev.sample_leagues import FLEAFLICKER_MLB_LEAGUE
@@ -39,6 +40,7 @@ def build_fake_provider_settings(fakes_url: str, api_url: str) -> Settings:
 def create_dev_app(config: Config) -> Flask:
     app = create_app(config, create_dev_services(config))
     CORS(app, origins=PREVIEW_ORIGIN_PATTERN, expose_headers=["ETag", "Retry-After"], max_age=600)
+    app.after_request(relay_app_link)
     return app
 
 

@@ -4,6 +4,7 @@ from typing import Any, ClassVar
 
 from marshmallow import ValidationError, fields, post_load, pre_dump, validate, validates_schema
 
+from faircatch.providers.types import Provider
 from faircatch.schemas import MAX_ID_LENGTH, ApiSchema, LeagueFormatSchema, Text
 from faircatch.trades.consistency import find_inconsistencies
 from faircatch.trades.cursor import CURSOR_PATTERN
@@ -124,6 +125,12 @@ class TradeInputSchema(EvaluatedTradeFields):
 class SavedTradeSchema(EvaluatedTradeFields):
     id = fields.UUID()
     league_id = fields.UUID(allow_none=True)
+    league_provider = fields.Enum(
+        Provider,
+        by_value=fields.String,
+        allow_none=True,
+        metadata={"description": "Stays set after the league is deleted."},
+    )
     created_at = fields.AwareDateTime()
 
     @pre_dump
@@ -131,6 +138,7 @@ class SavedTradeSchema(EvaluatedTradeFields):
         return {
             "id": trade.id,
             "league_id": trade.league_id,
+            "league_provider": trade.league_provider,
             "created_at": trade.created_at,
             **vars(EvaluatedTrade.from_json(trade.snapshot)),
         }

@@ -1,3 +1,4 @@
+import json
 import os
 import re
 import socket
@@ -114,6 +115,15 @@ def test_only_a_local_preview_passes_cors(memory_server, origin, is_allowed):
     response = requests.get(f"{memory_server.api_url}/health", headers={"Origin": origin})
 
     assert ("Access-Control-Allow-Origin" in response.headers) is is_allowed
+
+
+def test_yahoo_callback_page_holds_the_app_link_as_one_string(memory_server):
+    query = {"code": "</script>", "state": "a"}
+
+    response = requests.get(f"{memory_server.api_url}/yahoo/callback", query, allow_redirects=False)
+
+    link = json.loads(re.search(r"const link = (.+);", response.text)[1])
+    assert (response.status_code, link) == (200, "faircatch://yahoo?code=%3C%2Fscript%3E&state=a")
 
 
 def test_temporary_mode_runs_a_worker_and_stops_it_on_sigterm():

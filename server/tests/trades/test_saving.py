@@ -1,11 +1,9 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import select
 
 from faircatch.database import db
 from faircatch.providers.types import Provider
-from faircatch.trades.models import Trade
 from tests.accounts.support import run_in_parallel
 from tests.leagues.factories import create_league
 from tests.trades.factories import build_trade_body
@@ -105,7 +103,7 @@ def test_trade_keeps_the_provider_of_its_deleted_league(client, user, body):
     db.session.delete(league)
     db.session.commit()
 
-    assert db.session.scalar(select(Trade.league_provider)) is Provider.YAHOO
+    assert list_trades(client)[0]["leagueProvider"] == "yahoo"
 
 
 def test_deleted_trade_is_gone(client, body):
