@@ -3,6 +3,8 @@
 from collections.abc import Mapping
 from dataclasses import dataclass
 
+import jwt
+
 from faircatch.ai.language_model.writer import LanguageModelWriter
 from faircatch.ai.report import ReportWriter
 from faircatch.ai.rule_based.writer import RuleBasedWriter
@@ -30,15 +32,17 @@ def _create_store_verifiers(config: Config) -> dict[Store, StoreVerifier]:
             bundle_id=config.apple_bundle_id,
             issuer_id=config.apple_issuer_id,
             key_id=config.apple_key_id,
-            private_key=config.apple_private_key.get_secret_value(),
+            private_key=jwt.Key.load(config.apple_private_key.get_secret_value(), "ES256"),
         )
     elif config.apple_issuer_id or config.apple_key_id or config.apple_private_key:
         raise ValueError("APPLE_ISSUER_ID, APPLE_KEY_ID and APPLE_PRIVATE_KEY must all be set.")
     if config.google_service_account_json:
         account_json = config.google_service_account_json.get_secret_value()
+        account = ServiceAccount.model_validate_json(account_json)
         verifiers[Store.GOOGLE] = GoogleVerifier(
             package_name=config.google_package_name,
-            service_account=ServiceAccount.model_validate_json(account_json),
+            client_email=account.client_email,
+            private_key=jwt.Key.load(account.private_key.get_secret_value(), "RS256"),
         )
     return verifiers
 

@@ -62,7 +62,7 @@ class AppleVerifier:
     bundle_id: str
     issuer_id: str
     key_id: str
-    private_key: str = field(repr=False)
+    private_key: jwt.Key = field(repr=False)
     base_url: str = "https://api.storekit.apple.com"
     sandbox_base_url: str = "https://api.storekit-sandbox.apple.com"
     timeout_seconds: float = STORE_TIMEOUT_SECONDS

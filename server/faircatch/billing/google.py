@@ -75,7 +75,8 @@ class SubscriptionPurchase(StoreModel):
 @dataclass(kw_only=True)
 class GoogleVerifier:
     package_name: str
-    service_account: ServiceAccount
+    client_email: str
+    private_key: jwt.Key = field(repr=False)
     base_url: str = "https://androidpublisher.googleapis.com"
     token_url: str = "https://oauth2.googleapis.com/token"
     timeout_seconds: float = STORE_TIMEOUT_SECONDS
@@ -114,16 +115,15 @@ class GoogleVerifier:
         if cached_token and now < cached_token[1]:
             return cached_token[0]
         claims = {
-            "iss": self.service_account.client_email,
+            "iss": self.client_email,
             "aud": self.token_url,
             "scope": SCOPE,
             "iat": now,
             "exp": now + ASSERTION_LIFETIME,
         }
-        private_key = self.service_account.private_key.get_secret_value()
         form = {
             "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
-            "assertion": jwt.encode(claims, private_key, "RS256"),
+            "assertion": jwt.encode(claims, self.private_key, "RS256"),
         }
         response = send_request(Request("POST", self.token_url, data=form), deadline)
         token = TokenResponse.model_validate(response.parse_json())

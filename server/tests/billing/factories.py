@@ -2,8 +2,6 @@
 
 from datetime import timedelta
 
-from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
-
 from faircatch.accounts.models import Plan
 from faircatch.billing.plans import count_use, lock_user
 from faircatch.billing.verification import StoreSubscription
@@ -37,7 +35,3 @@ def spend_uses(user, use_count):
 def get_plan_and_uses(client):
     account = client.get("/account").json
     return account["plan"], account["aiUsesInPeriod"]
-
-
-def export_private_key(key):
-    return key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption()).decode()

@@ -128,3 +128,17 @@ def test_reconciliation_retries_a_missing_acknowledgement(state, store):
     reconcile_subscriptions.delay()
 
     assert acknowledged == [store.states[PROOF]]
+
+
+def test_slow_read_does_not_overwrite_a_later_refund(state, store, client):
+    def respond_after_a_refund_was_recorded(_proof):
+        del store.fetch_subscription
+        store.states[PROOF] = replace(state, is_active=False)
+        reconcile_subscriptions.delay()
+        return state
+
+    store.fetch_subscription = respond_after_a_refund_was_recorded
+
+    post_purchase(client)
+
+    assert get_plan_and_uses(client) == ("free", 0)

@@ -21,6 +21,7 @@ def build_asset_facts(asset: Asset, league_format: LeagueFormat) -> AssetFacts:
         position=asset.position,
         value=compute_adjusted_value(asset, league_format),
         season_value=compute_adjusted_value(asset, season_format),
+        eligible_positions=asset.eligible_positions or (asset.position,),
         age=asset.age,
         injury_status=asset.injury_status,
         is_aging=(asset.age or 0) >= AGING_AGE_BY_POSITION.get(asset.position, DEFAULT_AGING_AGE),

@@ -69,8 +69,10 @@ def build_team_facts(context: LeagueContext, team_id: str) -> TeamFacts:
     injured_players = [
         asset
         for asset in context.get_assets(asset.id for asset in team.roster.assets)
-        # Only a player who would start when healthy is missed.
-        if has_serious_injury(asset) and starters and asset.value >= starters[-1].value
+        # Only the absence of a player in the better half of the lineup is news.
+        if has_serious_injury(asset)
+        and starters
+        and asset.value >= starters[len(starters) // 2].value
     ]
     return TeamFacts(
         team_id=team_id,
@@ -167,7 +169,6 @@ def _build_fit(context: LeagueContext, impact: TeamImpact, season_lineup_change:
             rank_before=change.rank_before,
             rank_after=change.rank_after,
             was_weakness=team.positions[change.position].is_weakness,
-            had_depth=team.positions[change.position].has_depth,
         )
         for change in impact.positions
         if team.positions[change.position].is_rated

@@ -1,8 +1,9 @@
 """Loads what a request refers to, and builds the facts of its kind."""
 
 from faircatch.ai.errors import FailureCode, ReportError
-from faircatch.ai.facts.advice import build_advisor_facts, build_ideas_facts
+from faircatch.ai.facts.advisor import build_advisor_facts
 from faircatch.ai.facts.breakdown import build_breakdown_facts
+from faircatch.ai.facts.ideas import build_ideas_facts
 from faircatch.ai.facts.league import LeagueContext, build_league_context, build_overview_facts
 from faircatch.ai.facts.types import BreakdownFacts, Facts
 from faircatch.ai.models import AiRequest, ReportKind

@@ -23,6 +23,7 @@ class AssetFacts:
     value: int
     # The adjusted value in a redraft league; None when the asset is not known any more.
     season_value: int | None = None
+    eligible_positions: tuple[str, ...] = ()
     age: int | None = None
     injury_status: str | None = None
     # True from the age at which players of this position tend to lose value.
@@ -46,6 +47,10 @@ class PositionFacts:
     is_strength: bool
     is_weakness: bool
     has_depth: bool
+
+    @property
+    def margin(self) -> int:
+        return self.starter_value - self.league_median
 
 
 @dataclass(frozen=True, slots=True)
@@ -74,6 +79,16 @@ class TeamFacts:
     injured_players: list[AssetFacts]
     positions: list[PositionFacts]
 
+    def list_strengths(self) -> list[PositionFacts]:
+        """Return the strengths, furthest above the league median first."""
+        strengths = (group for group in self.positions if group.is_strength)
+        return sorted(strengths, key=lambda group: -group.margin)
+
+    def list_weaknesses(self) -> list[PositionFacts]:
+        """Return the weaknesses, furthest below the league median first."""
+        weaknesses = (group for group in self.positions if group.is_weakness)
+        return sorted(weaknesses, key=lambda group: group.margin)
+
 
 @dataclass(frozen=True, slots=True)
 class PositionShift:
@@ -82,7 +97,6 @@ class PositionShift:
     rank_before: int
     rank_after: int
     was_weakness: bool
-    had_depth: bool
 
 
 @dataclass(frozen=True, slots=True)
@@ -123,8 +137,12 @@ class IdeaFacts:
     partner: SideFacts
     partner_fit: FitFacts
     gap_percent: float
+    # The position that the idea improves for the user, if any.
+    target_position: str | None
     # True when a contender would weaken this season's lineup, or a rebuilder would get older.
     conflicts_with_outlook: bool
+    # True when the partner contends and would weaken this season's lineup.
+    conflicts_with_partner_outlook: bool
 
 
 class SuggestionType(StrEnum):
@@ -180,11 +198,18 @@ class BreakdownFacts:
 class AdvisorFacts:
     setting: Setting
     team: TeamFacts
+    # True when the advice is to trade this season for later ones.
+    should_rebuild: bool
     # The other team with the best lineup this season.
     top_rival: TeamFacts
     # Players whose value declines with age, in a league that keeps players.
     aging_players: list[AssetFacts]
+    # The best young starters, in a league that keeps players.
+    core_players: list[AssetFacts]
+    # No two share an asset or a target position, so the user can make all of them.
     ideas: list[IdeaFacts]
+    # Other ways to improve the same positions.
+    fallback_ideas: list[IdeaFacts]
 
 
 @dataclass(frozen=True, slots=True)

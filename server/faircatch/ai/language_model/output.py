@@ -57,8 +57,7 @@ def parse_report(content: str, facts: Facts, vocabulary: Vocabulary) -> Report:
         output = Output.model_validate_json(content)
     except ValidationError:
         raise InvalidOutputError("The reply is not a JSON object of the required shape.") from None
-    ideas = facts.ideas if isinstance(facts, AdvisorFacts | IdeasFacts) else []
-    ideas_by_id = {idea.id: idea for idea in ideas}
+    ideas_by_id = {idea.id: idea for idea in _list_ideas(facts)}
     _check_text(output, vocabulary)
     _check_items(output, vocabulary, ideas_by_id, requires_pitches=isinstance(facts, IdeasFacts))
     sections = [
@@ -70,6 +69,12 @@ def parse_report(content: str, facts: Facts, vocabulary: Vocabulary) -> Report:
         for section in output.sections
     ]
     return Report(WriterName.LANGUAGE_MODEL, output.headline, sections)
+
+
+def _list_ideas(facts: Facts) -> list[IdeaFacts]:
+    if isinstance(facts, AdvisorFacts):
+        return facts.ideas + facts.fallback_ideas
+    return facts.ideas if isinstance(facts, IdeasFacts) else []
 
 
 def _list_texts(output: Output) -> Iterator[str]:

@@ -24,7 +24,7 @@ Reply with one JSON object and nothing else:
 {"headline": string, "sections": [{"title": string, "paragraphs": [string], "items": [{"title": \
 string, "text": string, "tag": string or null, "teamId": string or null, "ideaId": string or null, \
 "pitch": string or null}]}], "playerIds": [the id of every player and pick that you mention]}
-An item that proposes a trade sets ideaId to the id of an entry in ideas; propose no other trade. \
+An item that proposes a trade sets ideaId to the id of an idea in the facts; propose no other. \
 Its pitch is a short, casual message to the other manager that argues from their interest."""
 
 TASK_BY_FACTS_TYPE = {
@@ -71,7 +71,7 @@ def _serialize(value: Any, key: str, vocabulary: Vocabulary) -> Any:
             for name, item in value.items()
             if item is not None
         }
-    if isinstance(value, list):
+    if isinstance(value, list | tuple):
         return [_serialize(item, key, vocabulary) for item in value]
     if isinstance(value, bool):
         return value

@@ -1,15 +1,16 @@
 """The team advisor."""
 
+from faircatch.ai.facts.advisor import MIN_TRADE_CHIP_VALUE
 from faircatch.ai.facts.types import AdvisorFacts, PositionFacts, Setting
 from faircatch.ai.report import ReportItem, ReportSection
 from faircatch.ai.rule_based.grammar import (
     capitalize_first,
     choose_variant,
+    format_ordinal,
     join_sentences,
     join_words,
-    spell_count,
 )
-from faircatch.ai.rule_based.ideas import write_idea_item
+from faircatch.ai.rule_based.idea_items import write_idea_item
 from faircatch.ai.rule_based.phrases import (
     describe_injury,
     format_rank,
@@ -20,13 +21,12 @@ from faircatch.ai.rule_based.phrases import (
 from faircatch.ai.rule_based.stance import (
     describe_standing,
     describe_strategy,
-    find_worst_position,
     write_headline,
 )
-from faircatch.valuation.outlook import Outlook
 
 MAX_POSITION_COUNT = 3
 MAX_NAMED_STARTER_COUNT = 2
+MINOR_DEFICIT_SHARE = 0.1
 
 
 def write_advisor(facts: AdvisorFacts) -> tuple[str, list[ReportSection]]:
@@ -38,13 +38,8 @@ def write_advisor(facts: AdvisorFacts) -> tuple[str, list[ReportSection]]:
     ]
 
 
-def _compute_margin(group: PositionFacts) -> int:
-    return group.starter_value - group.league_median
-
-
 def _write_strengths(facts: AdvisorFacts) -> ReportSection:
-    positions = sorted(facts.team.positions, key=_compute_margin, reverse=True)
-    strengths = [group for group in positions if group.is_strength][:MAX_POSITION_COUNT]
+    strengths = facts.team.list_strengths()[:MAX_POSITION_COUNT]
     if not strengths:
         paragraph = (
             "No position stands out from the league. Your best player is "
@@ -52,7 +47,7 @@ def _write_strengths(facts: AdvisorFacts) -> ReportSection:
         )
         return ReportSection("Strengths", [paragraph])
     items = [
-        _write_position_item(group, facts.setting, _describe_strength(group, index))
+        _write_position_item(group, facts.setting, _describe_strength(facts, group, index))
         for index, group in enumerate(strengths)
     ]
     return ReportSection("Strengths", items=items)
@@ -60,17 +55,16 @@ def _write_strengths(facts: AdvisorFacts) -> ReportSection:
 
 def _write_holes(facts: AdvisorFacts) -> ReportSection:
     team = facts.team
-    positions = sorted(team.positions, key=_compute_margin)
-    holes = [group for group in positions if group.is_weakness][:MAX_POSITION_COUNT]
+    holes = team.list_weaknesses()[:MAX_POSITION_COUNT]
     paragraphs = []
-    if positions and not holes:
-        lowest = max(positions, key=lambda group: group.rank)
+    if team.positions and not holes:
+        lowest = max(team.positions, key=lambda group: group.rank)
         paragraphs.append(
             f"None. Your lowest rank is {format_rank(lowest.rank, facts.setting)}, "
             f"{locate_position(lowest.position)}."
         )
-    if holes and facts.setting.keeps_players and team.outlook is Outlook.REBUILDER:
-        paragraphs.append("Fill these with young players or not at all. They can wait a year.")
+    if holes and facts.should_rebuild:
+        paragraphs.append("A hole can wait a year, so fill it with a young player or not at all.")
     if team.injured_players:
         injuries = join_words(map(describe_injury, team.injured_players))
         paragraphs.append(f"You are also short-handed: {injuries}.")
@@ -82,17 +76,17 @@ def _write_holes(facts: AdvisorFacts) -> ReportSection:
 
 
 def _write_position_item(group: PositionFacts, setting: Setting, text: str) -> ReportItem:
-    tag = f"{capitalize_first(format_rank(group.rank, setting))} of {setting.team_count}"
+    tag = f"{format_ordinal(group.rank)} of {setting.team_count}"
     return ReportItem(capitalize_first(get_position_noun(group.position)), text, tag)
 
 
-def _describe_strength(group: PositionFacts, index: int) -> str:
+def _describe_strength(facts: AdvisorFacts, group: PositionFacts, index: int) -> str:
     names = join_words(map(name_with_rank, group.starters[:MAX_NAMED_STARTER_COUNT]))
-    margin = f"{_compute_margin(group):,}"
+    margin = f"{group.margin:,}"
     sentence = choose_variant(
         index,
         f"Led by {names}, you are {margin} above the league median.",
-        f"You have a {margin} edge on the typical team, thanks to {names}.",
+        f"You have an edge of {margin} on the typical team, thanks to {names}.",
         f"With {names} starting, you beat the median by {margin}.",
     )
     backup = group.best_backup
@@ -106,24 +100,30 @@ def _describe_strength(group: PositionFacts, index: int) -> str:
                 "The bench offers nothing here.",
             ),
         )
-    if not group.has_depth:
+    if not group.has_depth or backup.value < MIN_TRADE_CHIP_VALUE or backup in facts.core_players:
         return sentence
     return join_sentences(
         sentence,
         choose_variant(
             index,
             f"That makes {backup.name} ({backup.value:,}) a trade chip on your bench.",
-            f"{backup.name} ({backup.value:,}) can’t get on the field and could be moved.",
+            f"{backup.name} ({backup.value:,}) is stuck on your bench and could be moved.",
             f"You can spare {backup.name} ({backup.value:,}).",
         ),
     )
 
 
 def _describe_hole(group: PositionFacts, index: int) -> str:
-    deficit = f"{-_compute_margin(group):,}"
+    deficit = f"{-group.margin:,}"
     if not group.starters:
         return f"You start nobody here, which gives up {deficit} to the typical team."
     weakest = name_with_rank(group.starters[-1])
+    if -group.margin < group.league_median * MINOR_DEFICIT_SHARE:
+        return choose_variant(
+            index,
+            f"Better than it looks: with {weakest} you are only {deficit} off the median.",
+            f"Not urgent. With {weakest} you are within {deficit} of the median.",
+        )
     if len(group.starters) == 1:
         return choose_variant(
             index,
@@ -144,28 +144,33 @@ def _describe_hole(group: PositionFacts, index: int) -> str:
 def _write_moves(facts: AdvisorFacts) -> ReportSection:
     if not facts.ideas:
         return ReportSection("Next moves", [_describe_empty_market(facts)])
+    move_count = len(facts.ideas)
     items = [
-        write_idea_item(idea, facts.setting, index, tag=f"Move {index + 1}")
-        for index, idea in enumerate(facts.ideas)
+        write_idea_item(
+            idea, facts.setting, index, f"Move {index + 1}" if index < move_count else "Fallback"
+        )
+        for index, idea in enumerate(facts.ideas + facts.fallback_ideas)
     ]
-    if len(items) == 1:
-        return ReportSection("Next moves", items=items)
-    paragraph = (
-        f"These {spell_count(len(items))} offers use different pieces, so they can all go out "
-        "today. Each is measured against your current roster."
+    paragraph = join_sentences(
+        "The numbered moves use different pieces, so you can offer them together."
+        if move_count > 1
+        else None,
+        "Send a fallback only if an earlier offer is turned down."
+        if facts.fallback_ideas
+        else None,
     )
-    return ReportSection("Next moves", [paragraph], items)
+    return ReportSection("Next moves", [paragraph] if paragraph else [], items)
 
 
 def _describe_empty_market(facts: AdvisorFacts) -> str:
-    if facts.setting.keeps_players and facts.team.outlook is Outlook.REBUILDER:
+    if facts.should_rebuild:
         return (
-            "No balanced trade makes you younger right now, so hold. Use your last bench spots on "
+            "No realistic trade suits a rebuild right now, so hold. Use your last bench spots on "
             "young free agents, and check back when a contender loses a starter."
         )
-    worst = find_worst_position(facts.team)
-    location = locate_position(worst.position) if worst else "for your bench"
+    weaknesses = facts.team.list_weaknesses()
+    location = locate_position(weaknesses[0].position) if weaknesses else "for your bench"
     return (
-        f"No balanced trade improves this season’s lineup right now. Look to waivers for help "
+        f"No realistic trade improves this season’s lineup right now. Look to waivers for help "
         f"{location}, and check back after the next roster moves."
     )

@@ -5,6 +5,7 @@ from faircatch.ai.report import ReportItem, ReportSection
 from faircatch.ai.rule_based.grammar import (
     choose_variant,
     format_clause,
+    format_possessive,
     get_team_name,
     join_sentences,
     join_words,
@@ -20,7 +21,7 @@ MAX_SUGGESTION_COUNT = 3
 MARGIN_BY_VERDICT = {
     Verdict.SLIGHT_EDGE: "narrowly",
     Verdict.CLEAR_WIN: "clearly",
-    Verdict.LOPSIDED: "by a landslide",
+    Verdict.LOPSIDED: "in a landslide",
 }
 MEANING_BY_VERDICT = {
     Verdict.FAIR: "inside the 5% that counts as fair",
@@ -61,7 +62,7 @@ def _write_headline(facts: BreakdownFacts) -> str:
     if len(improved) == 1 and improved != leaders:
         return f"{headline} on value, but {format_clause(improved[0], 'get')} the lineup upgrade"
     if leaders[0].received[0].value >= max(side.received[0].value for side in facts.sides):
-        return f"{headline} by landing {name_asset(leaders[0].received[0])}"
+        return f"{headline}, thanks to {name_asset(leaders[0].received[0])}"
     return f"{headline} on the size of the package"
 
 
@@ -134,14 +135,11 @@ def _write_balancing(facts: BreakdownFacts) -> ReportSection:
     suggestions = facts.suggestions[:MAX_SUGGESTION_COUNT]
     shortfall = f"{start_sentence(last, 'are')} {-last.net_value:,} short."
     if not suggestions:
-        advice = (
-            f"Look for a piece worth about {min(first.net_value, -last.net_value):,} that "
-            f"{get_team_name(first)} can add."
-        )
+        advice = f"A piece of about that value from {format_possessive(first)} side would fix it."
     elif not any(suggestion.is_fair for suggestion in suggestions):
         advice = "No single change makes this fair, so start here and even it out again."
     else:
-        advice = "One change covers it." if len(suggestions) == 1 else "Any one of these helps."
+        advice = "A single change can make this fair."
     items = [_write_suggestion(facts, item, index) for index, item in enumerate(suggestions)]
     return ReportSection(title, [join_sentences(shortfall, advice)], items)
 

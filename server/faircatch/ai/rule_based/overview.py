@@ -18,7 +18,6 @@ from faircatch.ai.rule_based.phrases import (
     list_assets,
     locate_position,
 )
-from faircatch.ai.rule_based.stance import find_worst_position
 from faircatch.ai.rule_based.storylines import list_storylines
 from faircatch.valuation.outlook import Outlook
 
@@ -94,8 +93,7 @@ def _write_team_item(team: TeamFacts, facts: OverviewFacts, index: int) -> Repor
 def _describe_core(team: TeamFacts, setting: Setting, index: int) -> str:
     if not team.starters:
         return "No starter here has a value yet."
-    strengths = [group for group in team.positions if group.is_strength]
-    best = max(strengths, key=lambda group: group.starter_value - group.league_median, default=None)
+    best = next(iter(team.list_strengths()), None)
     if best is None:
         stars = team.starters[:2]
         return choose_variant(
@@ -111,12 +109,12 @@ def _describe_core(team: TeamFacts, setting: Setting, index: int) -> str:
         f"Ranks {rank} {location} behind {list_assets(stars)}.",
         f"The edge is {location}, where {format_asset_clause(stars, 'lead')} the way.",
         f"Built on {list_assets(stars)}, good for {rank} {location}.",
-        f"Best {location} ({rank}), thanks to {list_assets(stars)}.",
+        f"Strongest {location} ({rank}), thanks to {list_assets(stars)}.",
     )
 
 
 def _describe_flaw(team: TeamFacts, setting: Setting, index: int) -> str:
-    worst = find_worst_position(team)
+    worst = next(iter(team.list_weaknesses()), None)
     if worst is None:
         return choose_variant(
             index, "There is no weak spot to attack.", "Every position holds up.", "No real holes."
@@ -130,7 +128,7 @@ def _describe_flaw(team: TeamFacts, setting: Setting, index: int) -> str:
         f"The soft spot is {location}, where {name} has to start.",
         f"Sitting {rank} {location} is the worry.",
         f"Needs better than {name} {location}.",
-        f"Trails the median by {worst.league_median - worst.starter_value:,} {location}.",
+        f"Trails the median by {-worst.margin:,} {location}.",
     )
 
 

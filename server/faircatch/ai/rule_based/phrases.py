@@ -88,9 +88,6 @@ def describe_injury(player: AssetFacts) -> str:
 
 
 def format_rank(rank: int, setting: Setting) -> str:
-    """Return "first", "last" or an ordinal in digits."""
-    if rank == 1:
-        return "first"
     return "last" if rank == setting.team_count else format_ordinal(rank)
 
 

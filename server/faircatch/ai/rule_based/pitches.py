@@ -4,6 +4,7 @@ from faircatch.ai.facts.assets import compute_average_age, sum_pick_values
 from faircatch.ai.facts.types import IdeaFacts, Setting
 from faircatch.ai.rule_based.grammar import choose_variant, join_sentences
 from faircatch.ai.rule_based.phrases import format_asset_clause, list_assets, locate_position
+from faircatch.ai.rule_based.roster_fit import list_shifts
 from faircatch.valuation.outlook import Outlook
 
 MIN_AGE_DIFFERENCE = 2
@@ -17,7 +18,7 @@ def write_pitch(idea: IdeaFacts, setting: Setting, index: int) -> str:
         f"Hey, would you do {yours} for {mine}?",
         f"Got an idea for you: I send {mine}, you send {yours}.",
         f"Any interest in {mine}? I’d want {yours} back.",
-        f"Been looking at our rosters. How about my {mine.removeprefix('a ')} for {yours}?",
+        f"Been looking at our rosters. What about {mine} for {yours}?",
         f"I’m open to moving {mine} if {format_asset_clause(idea.user.received, 'are')} available.",
     )
     arguments = [
@@ -42,14 +43,25 @@ def _argue_lineup(idea: IdeaFacts, index: int) -> str | None:
     if not starters:
         return None
     names = list_assets(starters)
-    gains = [shift for shift in fit.position_shifts if shift.value_change > 0]
-    if gains and gains[0].was_weakness:
-        location = locate_position(gains[0].position)
-        return choose_variant(
+    needs = [
+        shift.position
+        for shift in list_shifts(fit, starters)
+        if shift.was_weakness and shift.value_change > 0
+    ]
+    if needs:
+        location = locate_position(needs[0])
+        helpers = [player for player in starters if needs[0] in player.eligible_positions]
+        others = [player for player in starters if player not in helpers]
+        helper_names = list_assets(helpers)
+        sentence = choose_variant(
             index,
-            f"You could use help {location}, and {names} would start for you right away.",
-            f"{format_asset_clause(starters, 'give')} you a real upgrade {location}.",
-            f"Looks like you’re a little thin {location}, and this takes care of that.",
+            f"You could use help {location}, and {helper_names} would start for you right away.",
+            f"{format_asset_clause(helpers, 'give')} you a real upgrade {location}.",
+            f"You look a little thin {location}, and {format_asset_clause(helpers, 'help')} there.",
+            f"I think {format_asset_clause(helpers, 'are')} what you’re missing {location}.",
+        )
+        return (
+            f"{sentence} {format_asset_clause(others, 'slot')} in as well." if others else sentence
         )
     benched = [asset for asset in fit.removed_starters if asset not in idea.partner.given]
     if benched:
@@ -57,7 +69,7 @@ def _argue_lineup(idea: IdeaFacts, index: int) -> str | None:
     return choose_variant(
         index,
         f"{names} would go straight into your lineup.",
-        f"You’d be starting {names} every week.",
+        f"You’d be starting {names} from day one.",
     )
 
 
@@ -79,7 +91,12 @@ def _argue_timeline(idea: IdeaFacts, setting: Setting, index: int) -> str | None
         )
     age_in, age_out = compute_average_age(partner.received), compute_average_age(partner.given)
     if age_in and age_out and age_out - age_in >= MIN_AGE_DIFFERENCE:
-        return f"You get about {age_out - age_in:.0f} years younger in the swap."
+        return choose_variant(
+            index,
+            f"You get about {age_out - age_in:.0f} years younger in the swap.",
+            "It makes you younger, which matters for where your team is headed.",
+            f"You’d be buying about {age_out - age_in:.0f} extra years.",
+        )
     return None
 
 
@@ -103,7 +120,7 @@ def _argue_depth(idea: IdeaFacts, index: int) -> str | None:
     name, location = replacements[0].name, locate_position(headliner.position)
     return choose_variant(
         index,
-        f"You’ve got {name} ready to step in {location}.",
+        f"{name} can take over {location}, so you’re not left short.",
         f"With {name} on your bench, you’re still covered {location}.",
     )
 
@@ -112,7 +129,7 @@ def _argue_value(idea: IdeaFacts, index: int) -> str | None:
     if idea.partner.net_value > 0:
         return choose_variant(
             index,
-            "By my numbers you come out ahead on value, too.",
+            "By my numbers you come out ahead on value.",
             "I’m paying a little over value to get it done.",
             "The trade values lean your way.",
         )

@@ -1,7 +1,7 @@
 """Sentences about what a trade does to one team's roster."""
 
 from faircatch.ai.facts.assets import sum_pick_values
-from faircatch.ai.facts.types import FitFacts, Setting, SideFacts
+from faircatch.ai.facts.types import AssetFacts, FitFacts, PositionShift, Setting, SideFacts
 from faircatch.ai.rule_based.grammar import (
     capitalize_first,
     choose_variant,
@@ -25,17 +25,30 @@ def describe_fit(side: SideFacts, fit: FitFacts, setting: Setting, index: int) -
         describe_position_shifts(side, fit, setting, index),
         describe_lineup_change(side, fit, index),
         describe_roster_costs(side, fit),
-        _judge_timeline(side, fit) if setting.keeps_players else None,
+        _judge_timeline(side, fit, index) if setting.keeps_players else None,
     )
+
+
+def list_shifts(fit: FitFacts, players: list[AssetFacts]) -> list[PositionShift]:
+    """Return the shifts at the positions of `players`, in the order of `players`.
+
+    A shift elsewhere is a side effect of who fills a flex slot, and would mislead.
+    """
+    return [
+        shift
+        for player in players
+        for shift in fit.position_shifts
+        if shift.position in player.eligible_positions
+    ]
 
 
 def describe_position_shifts(
     side: SideFacts, fit: FitFacts, setting: Setting, index: int
 ) -> str | None:
-    """Describe the largest rise and the largest fall in position rank."""
+    """Describe the main rise and the main fall in rank at the traded players' positions."""
     pronoun, _ = get_pronouns(side)
-    rises = [s for s in fit.position_shifts if s.value_change > 0 and s.rank_after < s.rank_before]
-    falls = [s for s in fit.position_shifts if s.value_change < 0 and s.rank_after > s.rank_before]
+    rises = [shift for shift in list_shifts(fit, side.received) if shift.value_change > 0]
+    falls = [shift for shift in list_shifts(fit, side.given) if shift.value_change < 0]
     verbs = (
         choose_variant(index, "climb", "go", "jump", "move up"),
         choose_variant(index, "slip", "drop", "fall"),
@@ -43,8 +56,9 @@ def describe_position_shifts(
     clauses = [
         f"{verb} from {format_rank(shift.rank_before, setting)} to "
         f"{format_rank(shift.rank_after, setting)} {locate_position(shift.position)}"
-        for verb, shifts in zip(verbs, (rises[:1], falls[-1:]), strict=True)
+        for verb, shifts in zip(verbs, (rises[:1], falls[:1]), strict=True)
         for shift in shifts
+        if (shift.rank_before - shift.rank_after) * shift.value_change > 0
     ]
     return f"{pronoun.capitalize()} {join_words(clauses, 'but')}." if clauses else None
 
@@ -54,12 +68,17 @@ def describe_lineup_change(side: SideFacts, fit: FitFacts, index: int) -> str | 
         return None
     _, possessive = get_pronouns(side)
     amount = f"{abs(fit.lineup_change):,}"
-    verb, adjective = ("gains", "stronger") if fit.lineup_change > 0 else ("loses", "weaker")
+    is_gain = fit.lineup_change > 0
+    verb, adjective, sign = (
+        ("gains", "stronger", "plus") if is_gain else ("loses", "weaker", "minus")
+    )
     sentence = choose_variant(
         index,
         f"{possessive.capitalize()} lineup {verb} {amount}",
-        f"That leaves {possessive} starters {amount} {adjective}",
+        f"The deal leaves {possessive} starters {amount} {adjective}",
         f"All told, the lineup {verb} {amount}",
+        f"The net effect on {possessive} starters is {sign} {amount}",
+        f"The lineup ends up {amount} {adjective}",
     )
     if fit.power_rank_after == fit.power_rank_before:
         return f"{sentence}."
@@ -100,14 +119,18 @@ def _describe_starters(side: SideFacts, fit: FitFacts, index: int) -> str:
     return f"{capitalize_first(sentence)}."
 
 
-def _judge_timeline(side: SideFacts, fit: FitFacts) -> str | None:
+def _judge_timeline(side: SideFacts, fit: FitFacts, index: int) -> str | None:
     change = fit.season_lineup_change
     if fit.outlook is Outlook.CONTENDER and change > 0:
         return (
             f"For a contender, {change:,} more in this season’s lineup is the number that counts."
         )
     if fit.outlook is Outlook.CONTENDER and change < 0:
-        return f"It costs this season’s lineup {-change:,}, which a contender will feel."
+        return choose_variant(
+            index,
+            f"It costs this season’s lineup {-change:,}, which a contender will feel.",
+            f"Giving up {-change:,} for this season is hard to defend in a title race.",
+        )
     if fit.outlook is not Outlook.REBUILDER:
         return None
     if side.received[0].is_aging:

@@ -1,6 +1,6 @@
 """The advisor's verdict on a team: contend, hold or rebuild, and the evidence."""
 
-from faircatch.ai.facts.types import AdvisorFacts, PositionFacts, TeamFacts
+from faircatch.ai.facts.types import AdvisorFacts, TeamFacts
 from faircatch.ai.rule_based.grammar import format_count, format_ordinal, join_sentences, join_words
 from faircatch.ai.rule_based.phrases import (
     format_rank,
@@ -11,21 +11,11 @@ from faircatch.ai.rule_based.phrases import (
 from faircatch.valuation.outlook import Outlook
 
 MIN_RANK_DIFFERENCE = 3
-MAX_CORE_PLAYER_COUNT = 3
-MAX_CORE_AGE = 26
-
-
-def find_worst_position(team: TeamFacts) -> PositionFacts | None:
-    """Return the weakness that is furthest below the league median."""
-    weaknesses = (group for group in team.positions if group.is_weakness)
-    return min(
-        weaknesses, key=lambda group: group.starter_value - group.league_median, default=None
-    )
 
 
 def write_headline(facts: AdvisorFacts) -> str:
-    team, worst = facts.team, find_worst_position(facts.team)
-    location = locate_position(worst.position) if worst else None
+    team, weaknesses = facts.team, facts.team.list_weaknesses()
+    location = locate_position(weaknesses[0].position) if weaknesses else None
     if team.outlook is Outlook.CONTENDER:
         status = "You’re the team to beat" if team.season_rank == 1 else "You’re a contender"
         return f"{status}: buy help {location}" if location else f"{status}, with no hole to fix"
@@ -36,7 +26,7 @@ def write_headline(facts: AdvisorFacts) -> str:
         if facts.aging_players:
             return f"Time to rebuild, starting with a trade of {facts.aging_players[0].name}"
         return f"Stay patient and build around {team.starters[0].name}"
-    if _leans_toward_contending(team):
+    if not facts.should_rebuild:
         return f"You’re one upgrade {location or 'in the lineup'} from contending"
     return "You’re stuck in the middle: build for next season"
 
@@ -63,19 +53,15 @@ def describe_strategy(facts: AdvisorFacts) -> str:
     if not facts.setting.keeps_players:
         return _describe_redraft_strategy(facts)
     veterans = [name_with_age(player) for player in facts.aging_players]
-    core = [
-        name_with_age(player)
-        for player in team.starters
-        if not player.is_aging and player.age and player.age <= MAX_CORE_AGE
-    ][:MAX_CORE_PLAYER_COUNT]
+    core = [name_with_age(player) for player in facts.core_players]
     if team.outlook is Outlook.CONTENDER:
         return join_sentences(
             f"Your window won’t outlast {join_words(veterans)}, so push now."
             if veterans
             else "None of your key players is near decline, so you can buy without going all in.",
-            f"Spend {'picks and ' if team.pick_value else ''}bench depth before any starter.",
+            _describe_surplus(team),
         )
-    if team.outlook is Outlook.MIDDLE and _leans_toward_contending(team):
+    if not facts.should_rebuild:
         return join_sentences(
             "You are close enough to buy, as long as the help is young enough to keep.",
             f"If the season turns, be ready to sell {join_words(veterans)}." if veterans else None,
@@ -83,7 +69,7 @@ def describe_strategy(facts: AdvisorFacts) -> str:
     return join_sentences(
         f"Build around {join_words(core)}."
         if core
-        else "You have no young starter to build on yet.",
+        else "You have no young player to build on yet.",
         f"Shop {join_words(veterans)} to contenders before age does the negotiating."
         if veterans
         else "There is no aging veteran to cash in, so don’t force a sale.",
@@ -91,8 +77,10 @@ def describe_strategy(facts: AdvisorFacts) -> str:
     )
 
 
-def _leans_toward_contending(team: TeamFacts) -> bool:
-    return team.season_rank <= team.total_rank and team.record.wins >= team.record.losses
+def _describe_surplus(team: TeamFacts) -> str:
+    sources = [f"your surplus {locate_position(group.position)}" for group in team.list_strengths()]
+    sources = (["picks"] if team.pick_value else []) + sources[:1]
+    return f"Pay for upgrades with {join_words(sources or ['bench depth'], 'or')}."
 
 
 def _describe_record(facts: AdvisorFacts) -> str | None:
@@ -105,7 +93,11 @@ def _describe_record(facts: AdvisorFacts) -> str | None:
     is_winning = team.record.wins > team.record.losses
     is_top_half = team.season_rank * 2 <= (facts.setting.team_count or 0)
     if is_winning == is_top_half:
-        return f"Your {record} record tells the same story."
+        return (
+            f"At {record}, you have the record to match."
+            if is_winning
+            else f"Going {record} is no fluke."
+        )
     if is_winning:
         return f"Your {record} record flatters this roster, so don’t count on it holding."
     return f"This roster is better than its {record} record."
@@ -137,7 +129,7 @@ def _describe_redraft_strategy(facts: AdvisorFacts) -> str:
             "There is no next year in redraft, so standing pat is the one sure way to lose.",
             f"{bench}: package it for starters."
             if is_deep
-            else f"{bench}, so the only real lever is splitting {team.starters[0].name} into two "
+            else f"{bench}, so be willing to move even {team.starters[0].name} for two "
             "good starters.",
         )
     if is_deep:
@@ -145,6 +137,5 @@ def _describe_redraft_strategy(facts: AdvisorFacts) -> str:
             f"{bench}, and bench value scores nothing. Offer two-for-ones that upgrade a starter."
         )
     return (
-        f"{bench}, so one injury would hurt. Swap starter for starter, and don’t give two players "
-        "for one."
+        f"{bench}, so one injury would hurt. If you trade two for one, have a waiver pickup ready."
     )

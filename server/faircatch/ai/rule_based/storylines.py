@@ -1,5 +1,7 @@
 """The league overview's storylines. Each finder returns one only when the facts support it."""
 
+import math
+
 from faircatch.ai.facts.types import OverviewFacts, TeamFacts
 from faircatch.ai.report import ReportItem
 from faircatch.ai.rule_based.grammar import (
@@ -38,12 +40,16 @@ def _build_item(title: str, team: TeamFacts, *sentences: str | None) -> ReportIt
     return ReportItem(title, join_sentences(*sentences), team_id=team.team_id)
 
 
+def _compute_third_size(facts: OverviewFacts) -> int:
+    return math.ceil(len(facts.teams) / 3)
+
+
 def _compute_win_margin(team: TeamFacts) -> int:
     return team.record.wins - team.record.losses
 
 
 def _find_overachiever(facts: OverviewFacts) -> ReportItem | None:
-    team = max(facts.teams[(len(facts.teams) + 1) // 2 :], key=_compute_win_margin)
+    team = max(facts.teams[-_compute_third_size(facts) :], key=_compute_win_margin)
     if _compute_win_margin(team) < MIN_WIN_DIFFERENCE:
         return None
     return _build_item(
@@ -56,7 +62,7 @@ def _find_overachiever(facts: OverviewFacts) -> ReportItem | None:
 
 
 def _find_underachiever(facts: OverviewFacts) -> ReportItem | None:
-    team = min(facts.teams[: len(facts.teams) // 2], key=_compute_win_margin)
+    team = min(facts.teams[: _compute_third_size(facts)], key=_compute_win_margin)
     if _compute_win_margin(team) > -MIN_WIN_DIFFERENCE:
         return None
     return _build_item(

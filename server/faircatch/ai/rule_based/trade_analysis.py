@@ -77,8 +77,8 @@ def _describe_consolidation(facts: BreakdownFacts) -> str | None:
         return f"Extra pieces are marked down 10%, so {clause} for {amount:,} less."
     extra_pieces = format_count(len(receivers[0].received) - len(receivers[0].given), "extra piece")
     return (
-        f"{start_sentence(receivers[0], 'take')} back {extra_pieces}, and quantity is worth less "
-        f"than quality, so {clause} for {amount:,} less."
+        f"Quantity is worth less than quality, and {format_clause(receivers[0], 'take')} back "
+        f"{extra_pieces}, so {clause} for {amount:,} less."
     )
 
 
@@ -118,7 +118,7 @@ def _describe_season_swing(facts: BreakdownFacts) -> str | None:
         return None
     if buyer.net_value > 0 and facts.verdict is not Verdict.FAIR:
         return (
-            f"There is no now-versus-later excuse: on this season’s values alone, "
+            f"The edge holds in the short term too: on this season’s values alone, "
             f"{format_clause(buyer, 'gain')} {season_net:,}."
         )
     return (
