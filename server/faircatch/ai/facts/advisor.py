@@ -1,6 +1,6 @@
 """Facts of the team advisor, which include its choice of moves."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterator
 from itertools import islice
 
 from faircatch.ai.facts.ideas import (
@@ -27,10 +27,8 @@ def build_advisor_facts(context: LeagueContext, team_id: str) -> AdvisorFacts:
     rival_id = next(other_id for other_id in context.season_analysis.teams if other_id != team_id)
     aging_players, core_players = _list_aging_and_core_players(context, team)
     should_rebuild = context.setting.keeps_players and _is_out_of_contention(team)
-    candidates: Iterable[IdeaFacts]
     if should_rebuild:
-        trades = _find_rebuilding_trades(context, team_id, aging_players)
-        candidates = (idea for idea in trades if _suits_rebuild(idea, core_players))
+        candidates = _find_rebuilding_trades(context, team_id, aging_players, core_players)
     else:
         candidates = _find_purchases(context, team)
     ideas, fallback_ideas = _select_moves(candidates)
@@ -66,18 +64,33 @@ def _list_aging_and_core_players(
 
 
 def _find_rebuilding_trades(
-    context: LeagueContext, team_id: str, players: list[AssetFacts]
-) -> Iterator[IdeaFacts]:
-    """Yield sales of each of `players`, to contenders first, and then upgrades."""
-    roster = context.analysis.teams[team_id].roster
-    for asset in filter(None, (roster.find_asset(player.id) for player in players)):
-        ideas = find_outgoing_ideas(context.analysis, team_id, asset)
-        ideas.sort(key=lambda idea: idea.partner_reason.outlook is not Outlook.CONTENDER)
-        for idea in ideas:
-            # A sale that includes a better, younger player gives away the wrong one.
-            if idea.give[0] == asset.id:
-                yield build_idea_facts(context, team_id, idea)
-    yield from find_upgrades(context, team_id)
+    context: LeagueContext,
+    team_id: str,
+    aging_players: list[AssetFacts],
+    core_players: list[AssetFacts],
+) -> list[IdeaFacts]:
+    """Return sales of `aging_players`, followed by upgrades only when sales are too few."""
+    trades: list[IdeaFacts] = []
+    for player in aging_players:
+        sales = _find_sales(context, team_id, player)
+        trades += islice(
+            (sale for sale in sales if _suits_rebuild(sale, core_players)), MAX_MOVE_COUNT
+        )
+    if len(trades) < MAX_MOVE_COUNT:
+        upgrades = find_upgrades(context, team_id)
+        trades += (idea for idea in upgrades if _suits_rebuild(idea, core_players))
+    return trades
+
+
+def _find_sales(context: LeagueContext, team_id: str, player: AssetFacts) -> Iterator[IdeaFacts]:
+    """Yield the trades that send away `player`, those with contenders first."""
+    asset = context.analysis.teams[team_id].roster.find_asset(player.id)
+    ideas = find_outgoing_ideas(context.analysis, team_id, asset) if asset else []
+    ideas.sort(key=lambda idea: idea.partner_reason.outlook is not Outlook.CONTENDER)
+    for idea in ideas:
+        # A sale that includes a better, younger player gives away the wrong one.
+        if idea.give[0] == player.id:
+            yield build_idea_facts(context, team_id, idea)
 
 
 def _suits_rebuild(idea: IdeaFacts, core_players: list[AssetFacts]) -> bool:
@@ -98,11 +111,12 @@ def _find_purchases(context: LeagueContext, team: TeamFacts) -> list[IdeaFacts]:
     return sorted(ideas, key=lambda idea: idea.target_position != position)
 
 
-def _select_moves(candidates: Iterable[IdeaFacts]) -> tuple[list[IdeaFacts], list[IdeaFacts]]:
+def _select_moves(candidates: list[IdeaFacts]) -> tuple[list[IdeaFacts], list[IdeaFacts]]:
     """Return the first moves that can all be made, and fallbacks to reach `MAX_MOVE_COUNT`."""
     moves: list[IdeaFacts] = []
     fallbacks: list[IdeaFacts] = []
-    for idea in candidates:
+    # The search for sales and the search for upgrades can find the same trade.
+    for idea in {idea.id: idea for idea in candidates}.values():
         is_compatible = all(_are_compatible(idea, move) for move in moves)
         (moves if is_compatible else fallbacks).append(idea)
         if len(moves) == MAX_MOVE_COUNT:
