@@ -1,0 +1,39 @@
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
+
+import { ApiError } from './ApiError';
+import { queryKeys } from './queryKeys';
+
+const STALE_TIME_MS = 60_000;
+
+function shouldRetry(failureCount: number, error: Error): boolean {
+  const isTransient =
+    error instanceof ApiError &&
+    (error.code === 'unreachable' || error.code === 'service_unavailable');
+  return isTransient && failureCount < 1;
+}
+
+export function createQueryClient(): QueryClient {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // Offline records mirror the cache, so its entries must not expire.
+      queries: {
+        gcTime: Infinity,
+        staleTime: STALE_TIME_MS,
+        retry: shouldRetry,
+      },
+      // An offline write fails at once instead of waiting in a queue.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  queryClient.setQueryDefaults(queryKeys.allAnalyses, {
+    gcTime: STALE_TIME_MS,
+  });
+  return queryClient;
+}
+
+export function invalidateQueries(
+  queryClient: QueryClient,
+  keys: readonly QueryKey[],
+): void {
+  keys.forEach(queryKey => queryClient.invalidateQueries({ queryKey }));
+}

@@ -1,0 +1,96 @@
+import { t } from '../i18n';
+import { findTeam, getTeamAssetIds, type Market } from '../market/market';
+import type { RankedAsset } from '../valuation/rankAssets';
+import { findTradeProblem, type TradeProblem } from '../valuation/tradeProblem';
+import type { Player, Trade } from '../valuation/types';
+import { type Draft, type DraftAsset, getSourceId } from './draft';
+
+export interface ResolvedAsset extends DraftAsset, RankedAsset {
+  /** The giving team's roster no longer holds this asset. */
+  hasMoved: boolean;
+}
+
+export interface ResolvedSide {
+  teamKey: string;
+  label: string;
+  isMyTeam: boolean;
+  assets: ResolvedAsset[];
+}
+
+/** A draft with today's names and values. */
+export interface ResolvedDraft {
+  market: Market;
+  sides: ResolvedSide[];
+  assets: ResolvedAsset[];
+  problem: TradeProblem<DraftAsset> | null;
+  /** Null while there is a `problem`. */
+  trade: Trade<Player> | null;
+}
+
+export function getSideLabel(
+  sides: { teamKey: string; label: string }[],
+  teamKey: string | null,
+): string {
+  return sides.find(side => side.teamKey === teamKey)?.label ?? '';
+}
+
+export function resolveDraft(draft: Draft, market: Market): ResolvedDraft {
+  const { league, format } = market;
+  const assets = draft.assets.map(asset => resolveAsset(asset, market));
+  const sides = draft.sides.map(({ teamKey, label }, index) => ({
+    teamKey,
+    label:
+      (league && findTeam(league, teamKey)?.name) ??
+      label ??
+      t('builder.teamNumber', { number: index + 1 }),
+    isMyTeam: teamKey === league?.myTeamId,
+    assets: assets.filter(asset => asset.fromTeamKey === teamKey),
+  }));
+  const teamKeys = sides.map(side => side.teamKey);
+  const problem = findTradeProblem(teamKeys, draft.assets);
+  const routedAssets = assets.flatMap(({ player, fromTeamKey, toTeamKey }) =>
+    toTeamKey ? { player, fromTeamKey, toTeamKey } : [],
+  );
+  const trade = problem ? null : { format, teamKeys, assets: routedAssets };
+  return { market, sides, assets, problem, trade };
+}
+
+function resolveAsset(asset: DraftAsset, market: Market): ResolvedAsset {
+  const { league } = market;
+  const ranked =
+    market.assetsById.get(getSourceId(asset.playerId)) ??
+    createUnlistedAsset(asset, market);
+  const team = league && findTeam(league, asset.fromTeamKey);
+  return {
+    ...asset,
+    ...ranked,
+    player: { ...ranked.player, id: asset.playerId },
+    hasMoved:
+      league !== null &&
+      !(team && getTeamAssetIds(team).includes(asset.playerId)),
+  };
+}
+
+/** Keeps an asset that has left the player list in the trade, without value. */
+function createUnlistedAsset(asset: DraftAsset, market: Market): RankedAsset {
+  const player: Player = {
+    id: asset.playerId,
+    name: asset.name,
+    position: asset.position,
+    sport: market.sport,
+    eligiblePositions: [],
+    team: null,
+    age: null,
+    injuryStatus: null,
+    baseValue: 0,
+    dynastyValue: null,
+    rosValue: null,
+    overallRank: 0,
+    positionRank: 0,
+    trend30d: [],
+    dynastyTrend30d: [],
+    providerIds: {},
+    updatedAt: market.updatedAt ?? '',
+  };
+  return { player, adjustedValue: 0, overallRank: null, positionRank: null };
+}
