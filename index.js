@@ -1,9 +1,13 @@
-/**
- * @format
- */
+import './global.css';
 
 import { AppRegistry } from 'react-native';
+
 import App from './App';
 import { name as appName } from './app.json';
+import { deviceServices } from './src/services/deviceServices';
 
-AppRegistry.registerComponent(appName, () => App);
+function Root() {
+  return <App services={deviceServices} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

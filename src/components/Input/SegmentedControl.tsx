@@ -1,0 +1,66 @@
+import { Pressable, View } from 'react-native';
+
+import AppText from '../Text/AppText';
+
+export interface Option<T> {
+  value: T;
+  label: string;
+}
+
+interface SegmentedControlProps<T> {
+  label: string;
+  options: Option<T>[];
+  value: T;
+  onChange: (value: T) => void;
+  /** Tabs switch a screen's content and have no frame. */
+  variant?: 'choice' | 'tabs';
+}
+
+export default function SegmentedControl<T extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  variant = 'choice',
+}: SegmentedControlProps<T>) {
+  const isTabs = variant === 'tabs';
+  const frameClass = isTabs
+    ? ''
+    : 'rounded-full border border-control bg-page/40';
+  const shapeClass = isTabs ? 'rounded-xl' : 'rounded-full';
+  return (
+    <View
+      role={isTabs ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      className={`flex-row ${frameClass}`}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role={isTabs ? 'tab' : 'radio'}
+            aria-selected={isTabs ? isSelected : undefined}
+            aria-checked={isTabs ? undefined : isSelected}
+            onPress={() => onChange(option.value)}
+            className="min-h-11 flex-auto p-[3px] active:opacity-70"
+          >
+            <View
+              className={`grow items-center justify-center px-2 ${shapeClass} ${
+                isSelected ? 'bg-gold' : 'bg-transparent'
+              }`}
+            >
+              <AppText
+                variant={isTabs ? 'strong' : 'label'}
+                tone={isSelected ? 'inverse' : 'secondary'}
+                numberOfLines={1}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

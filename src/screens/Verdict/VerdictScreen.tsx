@@ -1,0 +1,94 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import EmptyState from '../../components/Feedback/EmptyState';
+import QueryContent from '../../components/Feedback/QueryContent';
+import Screen from '../../components/Layout/Screen';
+import ScreenHeader from '../../components/Layout/ScreenHeader';
+import ScrollContent from '../../components/Layout/ScrollContent';
+import YahooAttribution from '../../components/League/YahooAttribution';
+import StaleValuesBanner from '../../components/Player/StaleValuesBanner';
+import EvenItOutCard from '../../components/Trade/EvenItOutCard';
+import { describeFormat } from '../../i18n/formatText';
+import type { ScreenProps } from '../../navigation/routes';
+import type { TradeSnapshot } from '../../store/api/types';
+import { createSnapshot } from '../../trade/createSnapshot';
+import type { ResolvedDraft } from '../../trade/resolveDraft';
+import { useBalancingChanges } from '../../trade/useBalancingChanges';
+import { useDraft } from '../../trade/useDraft';
+import LineupImpactCard from './LineupImpactCard';
+import ReasonsCard from './ReasonsCard';
+import ShareButton from './ShareButton';
+import TeamCards from './TeamCards';
+import VerdictActions from './VerdictActions';
+import VerdictHero from './VerdictHero';
+
+export default function VerdictScreen({ navigation }: ScreenProps<'Verdict'>) {
+  const { t } = useTranslation();
+  const query = useDraft();
+  const trade = useMemo(
+    () => query.data && createSnapshot(query.data),
+    [query.data],
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('verdict.title')}
+        subtitle={trade ? describeFormat(trade.sport, trade.format) : undefined}
+      >
+        {trade && <ShareButton trade={trade} />}
+      </ScreenHeader>
+      <QueryContent query={query} skeleton="hero">
+        {draft =>
+          trade ? (
+            <VerdictContent draft={draft} trade={trade} />
+          ) : (
+            <EmptyState
+              icon={ArrowLeftRight}
+              title={t('verdict.incompleteTitle')}
+              hint={t('verdict.incompleteHint')}
+              action={{
+                label: t('verdict.edit'),
+                onPress: () => navigation.goBack(),
+              }}
+            />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}
+
+interface VerdictContentProps {
+  draft: ResolvedDraft;
+  trade: TradeSnapshot;
+}
+
+function VerdictContent({ draft, trade }: VerdictContentProps) {
+  const { market } = draft;
+  const changes = useBalancingChanges(draft);
+  return (
+    <>
+      <ScrollContent>
+        <StaleValuesBanner updatedAt={market.updatedAt} />
+        <VerdictHero outcome={trade} />
+        <TeamCards trade={trade} />
+        <ReasonsCard reasons={trade.evaluation.reasons} />
+        {market.league && (
+          <LineupImpactCard
+            leagueId={market.league.id}
+            trade={trade}
+            market={market}
+          />
+        )}
+        {trade.evaluation.verdict !== 'fair' && (
+          <EvenItOutCard draft={draft} changes={changes} />
+        )}
+        <YahooAttribution provider={market.league?.provider} />
+      </ScrollContent>
+      <VerdictActions trade={trade} changes={changes} />
+    </>
+  );
+}
