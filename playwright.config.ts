@@ -32,6 +32,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-US',
+    // Chromium treats a page that was served offline as foreign to the loopback API.
+    permissions: ['local-network-access'],
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: {

@@ -4,8 +4,10 @@
 <link rel="icon" href="data:," />
 <style>
   html, body { height: 100%; margin: 0; overflow: hidden; background: #24212a; color-scheme: dark; }
-  #root { display: flex; height: 100%; max-width: 430px; margin: 0 auto; }
-  input:focus { outline: none; }
+  /* The transform confines fixed-position sheets to the phone-sized body. */
+  body { max-width: 430px; margin: 0 auto; transform: translateZ(0); }
+  #root { display: flex; height: 100%; }
+  input:focus, textarea:focus { outline: none; }
   @font-face { font-family: Inter-Regular; src: url(/assets/src/assets/fonts/Inter-Regular.ttf); }
   @font-face { font-family: Inter-SemiBold; src: url(/assets/src/assets/fonts/Inter-SemiBold.ttf); }
   @font-face { font-family: Inter-Bold; src: url(/assets/src/assets/fonts/Inter-Bold.ttf); }

@@ -1,7 +1,7 @@
 import { t } from '../i18n';
 import { formatFullDate } from '../i18n/formatDate';
 import { formatGap, formatValue } from '../i18n/formatNumber';
-import { describeFormat, formatList } from '../i18n/formatText';
+import { describeFormat, formatList, joinDetails } from '../i18n/formatText';
 import { describeValue } from '../market/describeAsset';
 import type { TradeSnapshot } from '../store/api/types';
 import { isPick } from '../valuation/positions';
@@ -45,10 +45,10 @@ export function describeOutcomeSentence(outcome: Outcome): string {
 }
 
 export function describeGap({ verdict, gap }: Outcome['evaluation']): string {
-  return t('verdict.withGap', {
-    verdict: t(`verdict.labels.${verdict}`),
-    gap: formatGap(gap),
-  });
+  return joinDetails(
+    t(`verdict.labels.${verdict}`),
+    t('verdict.gap', { gap: formatGap(gap) }),
+  );
 }
 
 export function getReceivedAssets(

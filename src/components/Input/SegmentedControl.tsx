@@ -28,6 +28,8 @@ export default function SegmentedControl<T extends string | number>({
     ? ''
     : 'rounded-full border border-control bg-page/40';
   const shapeClass = isTabs ? 'rounded-xl' : 'rounded-full';
+  // Equal widths would cut off the longest of many labels.
+  const widthClass = options.length > 2 ? 'flex-auto' : 'flex-1';
   return (
     <View
       role={isTabs ? 'tablist' : 'radiogroup'}
@@ -43,7 +45,7 @@ export default function SegmentedControl<T extends string | number>({
             aria-selected={isTabs ? isSelected : undefined}
             aria-checked={isTabs ? undefined : isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-auto p-[3px] active:opacity-70"
+            className={`min-h-11 p-[3px] active:opacity-70 ${widthClass}`}
           >
             <View
               className={`grow items-center justify-center px-2 ${shapeClass} ${

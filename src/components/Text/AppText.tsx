@@ -4,7 +4,7 @@ import { MAX_FONT_SCALE } from '../../theme/tokens';
 import type { Tone } from '../../theme/tones';
 
 const VARIANT_CLASSES = {
-  headline: 'font-headline text-[36px] uppercase leading-[38px]',
+  headline: 'font-headline text-[38px] uppercase leading-[41px]',
   headlineSmall: 'font-headline text-[28px] uppercase leading-[31px]',
   title: 'font-bold text-[20px] leading-[25px]',
   heading: 'font-bold text-[17px] leading-[22px]',

@@ -60,6 +60,9 @@ export default function VerdictMeter({
           opacity={0.45}
         />
         <Rect {...getSpan(0, knobPercent)} fill={color} />
+        {!isTwoSided && (
+          <Rect {...TRACK} width={KNOB_RADIUS + 4} rx={4} fill={color} />
+        )}
         {marks.map(mark => (
           <Rect
             key={mark}

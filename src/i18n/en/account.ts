@@ -6,7 +6,7 @@ export const signIn = {
   invalidEmail: 'Enter an e-mail address like you@example.com.',
   sendCode: 'Send code',
   codeTitle: 'Check your e-mail',
-  codeHint: 'Enter the 6-digit code we sent to {{email}}.',
+  codeHint: 'Enter the 6-digit code we sent to\n{{email}}',
   code: 'Sign-in code',
   changeEmail: 'Change e-mail',
   resend: 'Resend code',

@@ -94,7 +94,7 @@ export const home = {
   recentTrades: 'Recent trades',
   emptyTitle: 'Build your first trade or import a league.',
   emptyHint:
-    'With your league imported, you get power rankings and trades that both sides would take.',
+    'A league adds power rankings and trades that both sides would take.',
   importLeague: 'Import a league',
   importHint: 'Power rankings and trade ideas',
   noTrades: 'Save a verdict and it shows up here.',

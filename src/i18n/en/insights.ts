@@ -88,6 +88,8 @@ export const ideas = {
   theirLineup: 'Their lineup',
   fixesRank: 'Lifts you from {{before}} to {{after}} at {{position}}.',
   fixesValue: 'Strengthens you at {{position}}.',
+  userGainsValue: 'You come out {{value}} ahead in value.',
+  userPaysValue: 'It costs you {{value}} in value.',
   whyAccept: 'Why they’d say yes: ',
   startsAndLifts:
     '{{name}} starts for them and lifts them from {{before}} to {{after}} at {{position}}.',

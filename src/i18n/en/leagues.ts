@@ -100,7 +100,7 @@ export const leagueSettings = {
   myTeam: 'My team',
   noTeam: 'Not chosen yet',
   pickTeamTitle: 'Which team is yours?',
-  formatHint: 'Changing the format recalculates every value in this league.',
+  formatHint: 'A change recalculates every value in this league.',
   reviewFormat: 'Tap to review the format',
   refresh: 'Refresh rosters',
   rename: 'Rename league',

@@ -14,7 +14,7 @@ export const reports = {
   },
   promises: {
     breakdown: 'Who wins, why, and what evens it',
-    advisor: 'Contend or rebuild, and your next moves',
+    advisor: 'Contend or rebuild, and what’s next',
     ideas: 'Each with a pitch ready to send',
     overview: 'Tiers and storylines for every team',
   },
@@ -51,14 +51,12 @@ export const paywall = {
     pro_yearly: {
       name: 'Yearly',
       limit: '1,500 AI uses a year',
-      terms:
-        'Renews at {{price}} a year until you cancel in your store account.',
+      terms: 'Renews at {{price}} a year until you cancel.',
     },
     pro_monthly: {
       name: 'Monthly',
       limit: '150 AI uses a month',
-      terms:
-        'Renews at {{price}} a month until you cancel in your store account.',
+      terms: 'Renews at {{price}} a month until you cancel.',
     },
   },
   continue: 'Continue',

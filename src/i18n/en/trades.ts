@@ -46,7 +46,7 @@ export const verdict = {
     clear_win: 'Clear win',
     lopsided: 'Lopsided',
   },
-  withGap: '{{verdict}} · {{gap}} gap',
+  gap: '{{gap}} gap',
   fairHeadline: 'It’s a',
   fairAccent: 'fair trade',
   wins_one: '{{teams}} wins',

@@ -55,7 +55,7 @@ export default function IdeaCard({ market, idea }: IdeaCardProps) {
             </View>
           ))}
         </View>
-        {userGain && <AppText>{userGain}</AppText>}
+        {userGain ? <AppText>{userGain}</AppText> : null}
         <AppText tone="secondary">
           <AppText variant="strong">{t('ideas.whyAccept')}</AppText>
           {describePartnerReason(idea, market)}

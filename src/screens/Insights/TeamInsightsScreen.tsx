@@ -16,6 +16,7 @@ import { useRefreshLeague } from '../../components/League/useRefreshLeague';
 import YahooAttribution from '../../components/League/YahooAttribution';
 import { formatElapsedTime } from '../../i18n/formatDate';
 import { joinDetails } from '../../i18n/formatText';
+import { getTeamAssetIds } from '../../market/market';
 import { useLeagueMarket } from '../../market/useLeagueMarket';
 import type { ScreenProps } from '../../navigation/routes';
 import { useInsights } from '../../store/api/insightsApi';
@@ -93,7 +94,7 @@ export default function TeamInsightsScreen({
         </QueryContent>
         <YahooAttribution provider={league?.provider} />
       </ScrollContent>
-      {league && league.teams.length > 1 && (
+      {league?.teams.some(team => getTeamAssetIds(team).length > 0) && (
         <Footer>
           <Button
             label={t('builder.title')}

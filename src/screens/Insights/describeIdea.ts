@@ -14,7 +14,7 @@ function getRankGain(change: Schemas['PositionChange'] | null) {
     : null;
 }
 
-export function describeUserGain({ fixedPosition }: TradeIdea): string | null {
+function describePositionGain({ fixedPosition }: TradeIdea): string | null {
   const rankGain = getRankGain(fixedPosition);
   if (rankGain) {
     return t('ideas.fixesRank', rankGain);
@@ -22,6 +22,21 @@ export function describeUserGain({ fixedPosition }: TradeIdea): string | null {
   return (
     fixedPosition && t('ideas.fixesValue', { position: fixedPosition.position })
   );
+}
+
+/** The position that the idea improves, and which side the value gap favors. */
+export function describeUserGain(idea: TradeIdea): string {
+  const netValue = idea.getValue - idea.giveValue;
+  const value = formatValue(Math.abs(netValue));
+  const sentences = [
+    describePositionGain(idea),
+    netValue > 0 && t('ideas.userGainsValue', { value }),
+    // Otherwise the partner's reason states the same figure.
+    netValue < 0 &&
+      idea.partnerReason.kind === 'lineup_gain' &&
+      t('ideas.userPaysValue', { value }),
+  ];
+  return sentences.filter(Boolean).join(' ');
 }
 
 export function describePartnerReason(

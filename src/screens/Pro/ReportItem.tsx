@@ -7,7 +7,7 @@ import Badge from '../../components/Feedback/Badge';
 import { useToast } from '../../components/Feedback/useToast';
 import AppText from '../../components/Text/AppText';
 import TradeProposal from '../../components/Trade/TradeProposal';
-import type { LeagueMarket } from '../../market/market';
+import { getTeamName, type LeagueMarket } from '../../market/market';
 import { useServices } from '../../runtime/RuntimeContext';
 import type { Schemas } from '../../store/api/types';
 
@@ -17,6 +17,7 @@ interface ReportItemProps {
 }
 
 export default function ReportItem({ item, market }: ReportItemProps) {
+  const { t } = useTranslation();
   const { title, text, tag, teamId, trade, pitch } = item;
   const isMyTeam = teamId !== null && teamId === market?.league.myTeamId;
   const argument = (
@@ -42,9 +43,16 @@ export default function ReportItem({ item, market }: ReportItemProps) {
         ) : null}
       </View>
       {trade && market ? (
-        <TradeProposal market={market} proposal={trade}>
-          {argument}
-        </TradeProposal>
+        <>
+          <AppText variant="label" tone="violet">
+            {t('ideas.partner', {
+              team: getTeamName(market.league, trade.partnerTeamId),
+            })}
+          </AppText>
+          <TradeProposal market={market} proposal={trade}>
+            {argument}
+          </TradeProposal>
+        </>
       ) : (
         argument
       )}

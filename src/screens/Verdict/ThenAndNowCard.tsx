@@ -6,15 +6,13 @@ import DetailRow from '../../components/Layout/DetailRow';
 import StaleValuesBanner from '../../components/Player/StaleValuesBanner';
 import AppText from '../../components/Text/AppText';
 import ChangeText from '../../components/Text/ChangeText';
-import { formatValue } from '../../i18n/formatNumber';
+import VerdictBadge from '../../components/Trade/VerdictBadge';
+import { formatGap, formatValue } from '../../i18n/formatNumber';
 import { formatList, joinDetails } from '../../i18n/formatText';
 import { buildMarket } from '../../market/market';
 import { usePlayers } from '../../store/api/playersApi';
 import type { League, SavedTrade } from '../../store/api/types';
-import {
-  describeGap,
-  describeOutcomeSentence,
-} from '../../trade/describeTrade';
+import { describeOutcomeSentence } from '../../trade/describeTrade';
 import { revalueTrade } from '../../trade/revalueTrade';
 
 interface ThenAndNowCardProps {
@@ -62,9 +60,11 @@ export default function ThenAndNowCard({ trade, league }: ThenAndNowCardProps) {
         title={t('history.todaysVerdict')}
         detail={joinDetails(
           describeOutcomeSentence({ sides: trade.sides, evaluation }),
-          describeGap(evaluation),
+          t('verdict.gap', { gap: formatGap(evaluation.gap) }),
         )}
-      />
+      >
+        <VerdictBadge verdict={evaluation.verdict} className="self-start" />
+      </DetailRow>
       {unlistedNames.length > 0 && (
         <AppText variant="caption" tone="secondary">
           {t('history.unlisted', {
