@@ -3,6 +3,8 @@
 import os
 import resource
 
+from faircatch.log_format import LOGGING_SETTINGS
+
 # An open WebSocket occupies one thread until it closes, which would block the default worker.
 # Threads are created on demand, so the unused ones cost nothing.
 worker_class = "gthread"
@@ -15,6 +17,7 @@ workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 keepalive = 75
 # Open sockets never finish, so a restart always waits this long. It exceeds the app's timeout.
 graceful_timeout = 20
+logconfig_dict = LOGGING_SETTINGS
 
 # Each WebSocket uses two file descriptors, and the usual soft limit is 1,024.
 OPEN_FILE_LIMIT = 4096

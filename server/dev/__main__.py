@@ -7,26 +7,20 @@ import time
 from contextlib import ExitStack, suppress
 from subprocess import Popen
 
-from flask import Flask
+from flask_migrate import upgrade
 
 from dev.application import (
     BASE_SETTINGS,
     build_fake_provider_settings,
     configure_quiet_logging,
     create_dev_app,
-    create_tables,
 )
 from dev.backends import open_memory_backend, open_persistent_backend, open_temporary_backend
 from dev.banner import print_banner
-from dev.celery_processes import run_scheduler, run_worker
-from dev.fake_providers.recordings import get_recordings_directory, replay_recordings
-from dev.fake_providers.server import (
-    LOOPBACK_HOST,
-    create_fake_providers_app,
-    serve_fake_providers,
-    serve_in_thread,
-)
+from dev.fake_providers.server import create_replaying_providers_app
+from dev.loopback import LOOPBACK_HOST, serve_http
 from dev.mail_inbox import serve_mail_inbox
+from dev.processes import run_dev_worker, run_scheduler
 from dev.seed import seed_test_logins, seed_values
 from faircatch.config import Config
 
@@ -58,10 +52,10 @@ def run_servers(mode: str, stack: ExitStack) -> None:
     uses_live_providers = os.environ.get("LIVE_PROVIDERS") == "1"
     settings = BASE_SETTINGS | stack.enter_context(OPEN_BACKEND_BY_MODE[mode]())
 
-    fakes_app = create_fakes_app()
+    fakes_app = create_replaying_providers_app()
     settings["mail_port"] = stack.enter_context(serve_mail_inbox(fakes_app))
     fakes_port = int(os.environ.get("FAKE_PROVIDERS_PORT", 8001))
-    fakes_url = stack.enter_context(serve_fake_providers(fakes_app, fakes_port))
+    fakes_url = stack.enter_context(serve_http(fakes_app, port=fakes_port))
     api_host = os.environ.get("API_HOST", LOOPBACK_HOST)
     api_port = int(os.environ.get("API_PORT", 8000))
     if not uses_live_providers:
@@ -69,24 +63,17 @@ def run_servers(mode: str, stack: ExitStack) -> None:
 
     app = create_dev_app(Config(**settings))
     with app.app_context():
-        create_tables()
-        children = [] if mode == "memory" else [stack.enter_context(run_worker(settings))]
+        upgrade()
+        children = [] if mode == "memory" else [stack.enter_context(run_dev_worker(settings))]
         if mode == "persistent":
-            children.append(stack.enter_context(run_scheduler(settings)))
+            children.append(stack.enter_context(run_scheduler(settings, "dev.worker")))
         seed_values(with_sample_history=not uses_live_providers)
         seed_test_logins()
 
     # The port opens last, so a successful GET /health means that the data is ready.
-    bound_port = stack.enter_context(serve_in_thread(app, api_host, api_port))
-    print_banner(f"http://{api_host}:{bound_port}", fakes_url, uses_live_providers)
+    api_url = stack.enter_context(serve_http(app, api_host, api_port))
+    print_banner(api_url, fakes_url, uses_live_providers)
     wait_for_child_exit(children)
-
-
-def create_fakes_app() -> Flask:
-    app = create_fake_providers_app()
-    if recordings_directory := get_recordings_directory():
-        replay_recordings(app, recordings_directory)
-    return app
 
 
 def wait_for_child_exit(children: list[Popen[bytes]]) -> None:

@@ -2,6 +2,7 @@
 
 import logging
 
+import structlog
 from flask import Flask
 from flask_cors import CORS
 
@@ -11,8 +12,6 @@ from dev.fake_store import create_dev_services
 from dev.sample_leagues import FLEAFLICKER_MLB_LEAGUE
 from faircatch.app import create_app
 from faircatch.config import Config
-from faircatch.database import db
-from faircatch.request_logging import configure_logging
 
 BASE_SETTINGS: Settings = {
     "secret_key": "a-secret-key-that-only-development-uses",
@@ -44,13 +43,11 @@ def create_dev_app(config: Config) -> Flask:
     return app
 
 
-def create_tables() -> None:
-    """Bring the schema of the current application's database up to date."""
-    db.create_all()
-
-
 def configure_quiet_logging() -> None:
-    """Log only warnings and errors, so that printed mail stays visible in the terminal."""
-    configure_logging()
-    logging.getLogger().setLevel(logging.WARNING)
+    """Log warnings and errors as text, with exception messages, so printed mail stays visible."""
+    logging.basicConfig(level=logging.WARNING, format="%(levelname)s %(message)s")
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
+    structlog.configure(
+        processors=[structlog.processors.format_exc_info, structlog.processors.LogfmtRenderer()],
+        logger_factory=structlog.stdlib.LoggerFactory(),
+    )

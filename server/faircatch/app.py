@@ -9,19 +9,19 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from faircatch import health
 from faircatch.accounts import routes as account_routes
-from faircatch.accounts.authentication import configure_authentication
+from faircatch.activity_logging import register_request_logging
 from faircatch.ai import routes as ai_routes
 from faircatch.billing import routes as billing_routes
-from faircatch.config import MAX_REQUEST_BYTES, Config
+from faircatch.config import Config
 from faircatch.context import CONFIG_KEY, SERVICES_KEY
 from faircatch.database import db
 from faircatch.errors import ErrorSchema, register_error_handlers
 from faircatch.events import create_client_manager
-from faircatch.extensions import limiter, mail, migrate, socketio
+from faircatch.extensions import jwt, limiter, mail, migrate, socketio
 from faircatch.insights import routes as insight_routes
 from faircatch.leagues import routes as league_routes
 from faircatch.players import routes as player_routes
-from faircatch.request_logging import register_request_logging
+from faircatch.request_body import MAX_REQUEST_BYTES, register_request_body_checks
 from faircatch.services import Services
 from faircatch.task_queue import create_celery_app
 from faircatch.trades import routes as trade_routes
@@ -51,16 +51,18 @@ def create_app(config: Config, services: Services) -> Flask:
     app.extensions[SERVICES_KEY] = services
 
     register_request_logging(app)
+    register_request_body_checks(app)
     db.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     mail.init_app(app)
     limiter.init_app(app)
-    configure_authentication(app)
+    jwt.init_app(app)
     create_celery_app(app, config)
     socketio.init_app(
         app,
         async_mode="threading",
         transports=["websocket"],
+        max_http_buffer_size=MAX_REQUEST_BYTES,
         client_manager=create_client_manager(config),
         # Sockets authenticate with a token, not a cookie, so the origin grants nothing.
         cors_allowed_origins="*",
@@ -79,7 +81,6 @@ def create_app(config: Config, services: Services) -> Flask:
 def _build_flask_settings(config: Config) -> dict[str, Any]:
     return {
         "SECRET_KEY": config.secret_key.get_secret_value(),
-        "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
         "API_TITLE": "Fair Catch API",
         "API_VERSION": "1",
         "OPENAPI_VERSION": "3.1.0",

@@ -1,11 +1,15 @@
 """Settings, read from environment variables of the same names in upper case."""
 
-from typing import Any
+from typing import Any, Self
 
-from pydantic import Field, SecretStr
+from pydantic import Field, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
-MAX_REQUEST_BYTES = 256_000
+# Each group is optional, but setting only a part of one is a mistake.
+SETTING_GROUPS = (
+    ("mail_username", "mail_password"),
+    ("yahoo_client_id", "yahoo_client_secret", "yahoo_redirect_uri"),
+)
 
 
 class Config(BaseSettings):
@@ -19,7 +23,7 @@ class Config(BaseSettings):
         "pool_size": 10,
         "max_overflow": 10,
         "pool_timeout": 10,
-        "connect_args": {"connect_timeout": 3},
+        "connect_args": {"connect_timeout": 3, "tcp_user_timeout": 10_000},
     }
     secret_key: SecretStr = Field(min_length=32)
     # The number of reverse proxies whose X-Forwarded-For entries are trusted.
@@ -60,3 +64,10 @@ class Config(BaseSettings):
     llm_base_url: str | None = None
     llm_model: str | None = None
     llm_api_key: SecretStr | None = None
+
+    @model_validator(mode="after")
+    def validate_setting_groups(self) -> Self:
+        for names in SETTING_GROUPS:
+            if len({getattr(self, name) is None for name in names}) > 1:
+                raise ValueError(f"{', '.join(names).upper()} must all be set, or none of them.")
+        return self

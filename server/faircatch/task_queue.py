@@ -1,17 +1,23 @@
 """The Celery application, its schedule, and the function that queues a task."""
 
+from datetime import timedelta
 from typing import Any
 
 import structlog
 from celery import Celery, Task
 from celery.schedules import crontab
 from flask import Flask
+from kombu import Queue
 from kombu.exceptions import OperationalError
 
+from faircatch.activity_logging import log_task
 from faircatch.config import Config
 from faircatch.errors import ServiceUnavailableError
 
 logger = structlog.get_logger()
+
+BACKGROUND_QUEUE = "background"
+REPORT_QUEUE = "reports"
 
 TASK_MODULES = [
     "faircatch.accounts.tasks",
@@ -41,7 +47,7 @@ BEAT_SCHEDULE = {
     },
     "fail-abandoned-requests": {
         "task": "faircatch.ai.tasks.fail_abandoned_requests",
-        "schedule": crontab(),
+        "schedule": timedelta(seconds=20),
     },
 }
 
@@ -49,7 +55,7 @@ BEAT_SCHEDULE = {
 def create_celery_app(app: Flask, config: Config) -> Celery:
     class ApplicationContextTask(Task):  # type: ignore[type-arg]
         def __call__(self, *args: Any, **kwargs: Any) -> Any:
-            with app.app_context():
+            with app.app_context(), log_task(self):
                 return self.run(*args, **kwargs)
 
     celery_app: Celery = Celery(app.name, task_cls=ApplicationContextTask, include=TASK_MODULES)
@@ -65,10 +71,13 @@ def create_celery_app(app: Flask, config: Config) -> Celery:
         # Every task is idempotent, so one whose worker died is delivered again.
         task_acks_late=True,
         task_reject_on_worker_lost=True,
+        # A worker takes from both queues in turn, so no batch of background tasks delays a report.
+        task_queues=[Queue(name, routing_key=name) for name in (BACKGROUND_QUEUE, REPORT_QUEUE)],
+        task_default_queue=BACKGROUND_QUEUE,
+        task_routes={"faircatch.ai.tasks.*": {"queue": REPORT_QUEUE}},
         task_always_eager=config.run_tasks_inline,
         task_ignore_result=True,
         task_publish_retry_policy={"max_retries": 1},
-        worker_hijack_root_logger=False,
         worker_prefetch_multiplier=1,
     )
     celery_app.set_default()

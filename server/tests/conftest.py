@@ -1,54 +1,56 @@
 """Fixtures for the whole suite: one application on a temporary PostgreSQL database."""
 
+from functools import partial
 from uuid import uuid4
 
 import pytest
-from flask_jwt_extended import create_access_token
+from flask_migrate import upgrade
 from hypothesis import settings
 
-from dev.databases import create_temporary_database, get_redis_url
-from faircatch.accounts.models import User
+from dev import clients
+from dev.application import BASE_SETTINGS
+from dev.backends import open_temporary_backend
+from dev.loopback import serve_smtp
+from dev.mail_inbox import Inbox
 from faircatch.app import create_app
 from faircatch.config import Config
 from faircatch.context import CONFIG_KEY, SERVICES_KEY
 from faircatch.database import Model, db
 from faircatch.extensions import limiter, socketio
 from faircatch.services import create_services
+from tests.providers.scripted_server import BASE_URL_SETTINGS, serve_scripted_responses
+from tests.support import reserve_closed_port
 
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 settings.load_profile("seeded")
 
-# Nothing listens on the discard port, so a test that forgets its fake fails at once.
-UNREACHABLE_URL = "http://127.0.0.1:9"
+
+@pytest.fixture(scope="session")
+def base_settings():
+    """The settings of this process's application, and of the servers that tests start."""
+    # A test that forgets its fake reaches a closed port, and fails at once.
+    with open_temporary_backend() as backend, reserve_closed_port() as closed_port:
+        yield {
+            **BASE_SETTINGS,
+            **backend,
+            **dict.fromkeys(BASE_URL_SETTINGS, f"http://127.0.0.1:{closed_port}"),
+            "fleaflicker_request_interval_seconds": 0,
+            "mail_default_sender": "signin@faircatch.test",
+            "mail_port": closed_port,
+            "trusted_proxy_count": 0,
+        }
 
 
 @pytest.fixture(scope="session")
-def base_config():
-    with create_temporary_database() as database_url:
-        yield Config(
-            database_url=database_url,
-            redis_url=get_redis_url(),
-            redis_key_prefix=f"faircatch-test-{uuid4().hex[:12]}",
-            run_tasks_inline=True,
-            secret_key="a-secret-key-that-only-the-tests-use",
-            mail_server="127.0.0.1",
-            mail_port=9,
-            mail_use_tls=False,
-            mail_default_sender="signin@faircatch.test",
-            sleeper_base_url=UNREACHABLE_URL,
-            fleaflicker_base_url=UNREACHABLE_URL,
-            fleaflicker_request_interval_seconds=0,
-            yahoo_login_base_url=UNREACHABLE_URL,
-            yahoo_api_base_url=UNREACHABLE_URL,
-            llm_base_url=None,
-        )
+def base_config(base_settings):
+    return Config(**base_settings, run_tasks_inline=True, llm_base_url=None)
 
 
 @pytest.fixture(scope="session")
 def session_app(base_config):
     app = create_app(base_config, create_services(base_config))
     with app.app_context():
-        db.create_all()
+        upgrade()
     return app
 
 
@@ -75,32 +77,12 @@ def app(session_app, config, monkeypatch):
 @pytest.fixture
 def create_client(app):
     """Return a function that builds a test client, signed in as `user` when one is given."""
-
-    class IsolatedClient(type(app.test_client())):
-        def open(self, *args, **kwargs):
-            # A new application context gives the request its own database session and `g`.
-            with app.app_context():
-                return super().open(*args, **kwargs)
-
-    def create(user=None):
-        client = IsolatedClient(app)
-        if user:
-            token = create_access_token(str(user.id))
-            client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {token}"
-        return client
-
-    return create
+    return partial(clients.create_client, app)
 
 
 @pytest.fixture
 def create_user(app):
-    def create(**overrides):
-        user = User(**{"email": f"{uuid4().hex}@example.com", **overrides})
-        db.session.add(user)
-        db.session.commit()
-        return user
-
-    return create
+    return clients.create_user
 
 
 @pytest.fixture
@@ -124,3 +106,29 @@ def emitted_events(monkeypatch):
     events = []
     monkeypatch.setattr(socketio, "emit", lambda event, to=None: events.append((event, to)))
     return events
+
+
+@pytest.fixture
+def server(app, config):
+    """A scripted server that stands in for all three providers."""
+    with serve_scripted_responses(config) as scripted_server:
+        yield scripted_server
+
+
+@pytest.fixture
+def mail_settings(app, monkeypatch):
+    """Return a function that overrides Flask-Mail's settings for this test."""
+
+    def override(**settings):
+        for name, value in settings.items():
+            monkeypatch.setattr(app.extensions["mail"], name, value)
+
+    return override
+
+
+@pytest.fixture
+def inbox(mail_settings):
+    inbox = Inbox()
+    with serve_smtp(inbox) as port:
+        mail_settings(port=port)
+        yield inbox

@@ -5,7 +5,7 @@ from functools import wraps
 from typing import Any, TypeVar, cast
 
 import flask_socketio
-from flask import Flask, g, request
+from flask import g, request
 from flask_smorest import Blueprint
 
 from faircatch.accounts.models import User
@@ -13,7 +13,7 @@ from faircatch.accounts.tokens import RefreshToken, decode_access_token, decode_
 from faircatch.database import db
 from faircatch.errors import ErrorSchema, UnauthorizedError
 from faircatch.events import get_user_room
-from faircatch.extensions import jwt, socketio
+from faircatch.extensions import socketio
 
 View = TypeVar("View", bound=Callable[..., Any])
 
@@ -28,10 +28,6 @@ BEARER_DOCUMENTATION = {
         }
     },
 }
-
-
-def configure_authentication(app: Flask) -> None:
-    jwt.init_app(app)
 
 
 def allow_anonymous(view: View) -> View:

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from faircatch.accounts.locking import lock_current_user
 from faircatch.accounts.models import User
 from faircatch.database import db
 from faircatch.leagues.errors import LeagueAlreadySavedError, LeagueNotImportedError
@@ -21,7 +22,6 @@ from faircatch.leagues.service import (
     get_owned_league,
     lock_league,
     lock_owned_league,
-    lock_user,
 )
 from faircatch.leagues.sync import schedule_sync
 from faircatch.leagues.tasks import enqueue_sync
@@ -43,7 +43,7 @@ def import_league(user: User, provider: Provider, text: str, sport: Sport) -> Le
             return refresh_league(user, saved_league.id)
 
     fetched_league = _fetch_league(user, reference, follow_renewals=False)
-    lock_user(user)
+    lock_current_user(user)
     league = _lock_saved_copy(user, fetched_league) or _add_league(user, fetched_league)
     return _save_league(league, fetched_league)
 
@@ -55,7 +55,7 @@ def refresh_league(user: User, league_id: UUID) -> League:
     reference = LeagueReference(league.provider, league.external_id, league.sport)
 
     fetched_league = _fetch_league(user, reference, follow_renewals=True)
-    lock_user(user)
+    lock_current_user(user)
     if any(
         other_league.id != league_id and _has_external_id(other_league, fetched_league)
         for other_league in _list_provider_leagues(user, league.provider)

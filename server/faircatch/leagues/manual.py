@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
+from faircatch.accounts.locking import lock_current_user
 from faircatch.accounts.models import User
 from faircatch.database import db, get_utc_now
 from faircatch.errors import InvalidRequestError, NotFoundError
@@ -19,7 +20,7 @@ from faircatch.leagues.limits import (
     validate_team_count,
 )
 from faircatch.leagues.models import League, Team
-from faircatch.leagues.service import commit_league_change, lock_owned_league, lock_user
+from faircatch.leagues.service import commit_league_change, lock_owned_league
 from faircatch.players.catalog import get_catalog
 from faircatch.providers.types import Provider, ProviderPlayer
 from faircatch.valuation.types import PICK_POSITION, LeagueFormat, Sport
@@ -33,7 +34,7 @@ def create_manual_league(
     user: User, name: str, sport: Sport, league_format: LeagueFormat, team_names: Sequence[str]
 ) -> League:
     _validate_manual_team_count(len(team_names))
-    lock_user(user)
+    lock_current_user(user)
     require_league_capacity(user)
     league_id, now = uuid4(), get_utc_now()
     league = League(

@@ -146,3 +146,13 @@ class League(Model):
     @property
     def my_team_rank(self) -> int | None:
         return next((team.power_rank for team in self.teams if team.id == self.my_team_id), None)
+
+
+class DeletedLeague(Model):
+    """The provider of a deleted league, for trades and reports that name the league later."""
+
+    __tablename__ = "deleted_leagues"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    provider: Mapped[Provider]

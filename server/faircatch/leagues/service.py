@@ -6,11 +6,12 @@ from uuid import UUID
 from sqlalchemy import Select, select
 from sqlalchemy.orm import joinedload, selectinload
 
+from faircatch.accounts.locking import lock_current_user
 from faircatch.accounts.models import User
 from faircatch.database import db
-from faircatch.errors import NotFoundError, UnauthorizedError
+from faircatch.errors import NotFoundError
 from faircatch.events import Event, emit_to_user
-from faircatch.leagues.models import League, Team
+from faircatch.leagues.models import DeletedLeague, League, Team
 from faircatch.leagues.snapshot import load_league_snapshot
 from faircatch.valuation.power_ranking import rank_teams
 
@@ -43,13 +44,6 @@ def lock_league(league_id: UUID) -> League | None:
     return db.session.scalar(_select_for_update(league_id))
 
 
-def lock_user(user: User) -> None:
-    """Serialize the user's inserts until the commit. Take this lock before any league's."""
-    query = select(User.id).filter_by(id=user.id).with_for_update(key_share=True)
-    if db.session.scalar(query) is None:
-        raise UnauthorizedError("The token's user does not exist.")
-
-
 def compute_power_ranks(league: League) -> dict[str, int]:
     """Return the rank of each team ID, or no ranks while no rostered player has a value."""
     snapshot = load_league_snapshot(league)
@@ -80,7 +74,10 @@ def rerank_league(league_id: UUID) -> None:
 
 
 def delete_league(user: User, league_id: UUID) -> None:
-    db.session.delete(lock_owned_league(user, league_id))
+    lock_current_user(user)
+    league = lock_owned_league(user, league_id)
+    db.session.add(DeletedLeague(id=league.id, owner_id=user.id, provider=league.provider))
+    db.session.delete(league)
     db.session.commit()
     emit_to_user(user.id, Event.LEAGUE_UPDATED)
 

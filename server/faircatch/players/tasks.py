@@ -4,6 +4,7 @@ import structlog
 from celery import shared_task
 
 from faircatch.database import db
+from faircatch.errors import ApiError
 from faircatch.events import Event, emit_to_all
 from faircatch.leagues.tasks import rerank_leagues
 from faircatch.players.mlb_source import MlbSourceMissingError
@@ -22,6 +23,8 @@ def refresh_all_values() -> None:
             announce_new_values(sport)
         except MlbSourceMissingError:
             logger.info("values_refresh_skipped", sport=sport)
+        except ApiError as error:
+            logger.error("values_refresh_failed", sport=sport, reason=str(error))
         except Exception:
             # No failure of one sport may prevent the refresh of the other.
             db.session.rollback()

@@ -9,7 +9,8 @@ from sqlalchemy.exc import IntegrityError
 from faircatch.database import db
 from faircatch.errors import ApiError, NotFoundError
 from faircatch.events import Event, emit_to_user
-from faircatch.leagues.models import League
+from faircatch.leagues.models import DeletedLeague, League
+from faircatch.providers.types import Provider
 from faircatch.trades.cursor import Cursor, decode_cursor, encode_cursor
 from faircatch.trades.models import Trade
 from faircatch.trades.types import EvaluatedTrade
@@ -41,7 +42,7 @@ def save_trade(
         owner_id=owner_id,
         id=trade_id,
         league_id=league.id if league else None,
-        league_provider=league.provider if league else None,
+        league_provider=league.provider if league else _find_deleted_provider(owner_id, league_id),
         snapshot=snapshot,
     )
     db.session.add(trade)
@@ -96,3 +97,10 @@ def _find_owned_league(owner_id: UUID, league_id: UUID) -> League | None:
         # Prevents the league's deletion until the trade that references it is committed.
         .with_for_update(read=True, key_share=True)
     )
+
+
+def _find_deleted_provider(owner_id: UUID, league_id: UUID | None) -> Provider | None:
+    if league_id is None:
+        return None
+    query = select(DeletedLeague.provider).filter_by(id=league_id, owner_id=owner_id)
+    return db.session.scalar(query)

@@ -1,26 +1,6 @@
 import pytest
 
 from faircatch.database import get_utc_now
-from tests.accounts.support import Inbox, serve_smtp
-
-
-@pytest.fixture
-def mail_settings(app, monkeypatch):
-    """Return a function that overrides Flask-Mail's settings for this test."""
-
-    def override(**settings):
-        for name, value in settings.items():
-            monkeypatch.setattr(app.extensions["mail"], name, value)
-
-    return override
-
-
-@pytest.fixture
-def inbox(mail_settings):
-    inbox = Inbox()
-    with serve_smtp(inbox) as port:
-        mail_settings(port=port)
-        yield inbox
 
 
 @pytest.fixture

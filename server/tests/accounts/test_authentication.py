@@ -7,7 +7,7 @@ import pytest
 
 from faircatch.accounts.authentication import POLICY_ATTRIBUTE
 from faircatch.accounts.tokens import start_token_family
-from tests.accounts.support import build_bearer_header
+from tests.support import build_bearer_header
 
 PATH_PARAMETER = re.compile(r"<(?:(\w+)(?:\((\w+).*?\))?:)?(\w+)>")
 
@@ -59,7 +59,9 @@ def test_malformed_header_is_unauthorized(anonymous_client, header):
     assert_unauthorized(anonymous_client.get("/account", headers={"Authorization": header}))
 
 
-@pytest.mark.parametrize(("key", "algorithm"), [("k" * 32, "HS256"), (None, "none")])
+@pytest.mark.parametrize(
+    ("key", "algorithm"), [(jwt.Key.load("k" * 32, "HS256"), "HS256"), (None, "none")]
+)
 def test_token_without_the_servers_signature_is_unauthorized(
     anonymous_client, user, key, algorithm
 ):

@@ -8,8 +8,10 @@ from cryptography import x509
 from cryptography.hazmat.primitives import hashes, serialization
 from cryptography.hazmat.primitives.asymmetric import ec
 
+from dev.loopback import serve_smtp
+from dev.mail_inbox import Inbox
 from faircatch.database import get_utc_now
-from tests.accounts.support import Inbox, reserve_closed_port, reserve_silent_port, serve_smtp
+from tests.support import reserve_closed_port, reserve_silent_port
 
 
 @pytest.fixture
@@ -77,7 +79,7 @@ def test_mail_is_sent_over_tls_to_a_trusted_server(
 
 def test_untrusted_certificate_prevents_the_mail(tls_inbox, request_code):
     assert request_code().status_code == 503
-    assert tls_inbox.messages == []
+    assert not tls_inbox.messages
 
 
 def test_server_without_tls_receives_no_mail_when_tls_is_configured(
@@ -86,7 +88,7 @@ def test_server_without_tls_receives_no_mail_when_tls_is_configured(
     mail_settings(use_tls=True)
 
     assert request_code().status_code == 503
-    assert inbox.messages == []
+    assert not inbox.messages
 
 
 @pytest.mark.parametrize("reserve_port", [reserve_closed_port, reserve_silent_port])

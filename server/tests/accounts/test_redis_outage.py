@@ -1,12 +1,12 @@
 import pytest
 import requests
 
-from tests.accounts.support import (
+from dev.processes import run_production_api
+from tests.support import (
     build_bearer_header,
     reserve_closed_port,
     reserve_silent_port,
     run_in_parallel,
-    serve_with_gunicorn,
 )
 from tests.trades.factories import build_trade_body
 
@@ -14,16 +14,13 @@ APP_TIMEOUT_SECONDS = 15
 
 
 @pytest.fixture(params=[reserve_closed_port, reserve_silent_port])
-def post_without_redis(request, app, config, inbox):
+def post_without_redis(request, app, base_settings, inbox):
     """Return a function that posts to a server whose Redis is unreachable."""
-    mail_port = app.extensions["mail"].port
+    settings = base_settings | {"mail_port": app.extensions["mail"].port}
     with (
         request.param() as port,
-        serve_with_gunicorn(
-            config, redis_url=f"redis://127.0.0.1:{port}", mail_port=mail_port
-        ) as url,
+        run_production_api(settings | {"redis_url": f"redis://127.0.0.1:{port}"}) as url,
     ):
-        requests.get(f"{url}/health", timeout=60).raise_for_status()
         yield lambda path, body, headers=None: requests.post(
             url + path, json=body, headers=headers, timeout=APP_TIMEOUT_SECONDS
         )

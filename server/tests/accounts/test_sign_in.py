@@ -8,7 +8,7 @@ from sqlalchemy import select
 from faircatch.accounts.models import SignInCode, User
 from faircatch.accounts.tasks import delete_expired_credentials
 from faircatch.database import db, get_utc_now
-from tests.accounts.support import build_bearer_header, run_in_parallel
+from tests.support import build_bearer_header, run_in_parallel
 
 # Seven digits never equal a generated code.
 WRONG_CODE = "0000000"

@@ -3,19 +3,18 @@
 from contextlib import ExitStack
 
 import pytest
-import requests
 import socketio
 
+from dev.processes import run_production_api
 from faircatch.accounts.tokens import start_token_family
 from faircatch.events import Event, emit_to_all
-from tests.accounts.support import serve_with_gunicorn, wait_until
+from tests.support import wait_until
 from tests.trades.factories import build_trade_body
 
 
 @pytest.fixture(scope="module")
-def server_url(session_app, base_config):
-    with serve_with_gunicorn(base_config) as url:
-        requests.get(f"{url}/health", timeout=60).raise_for_status()
+def server_url(session_app, base_settings):
+    with run_production_api(base_settings) as url:
         yield url
 
 

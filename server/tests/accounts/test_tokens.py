@@ -12,7 +12,7 @@ from faircatch.accounts.tokens import (
     start_token_family,
 )
 from faircatch.database import db
-from tests.accounts.support import build_bearer_header, run_in_parallel
+from tests.support import build_bearer_header, run_in_parallel
 
 
 @pytest.fixture

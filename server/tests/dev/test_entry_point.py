@@ -1,7 +1,6 @@
 import json
 import os
 import re
-import socket
 import subprocess
 import sys
 import time
@@ -12,7 +11,8 @@ from dataclasses import dataclass
 import pytest
 import requests
 
-from dev.celery_processes import SERVER_DIRECTORY
+from dev.processes import SERVER_DIRECTORY
+from tests.support import reserve_closed_port
 
 COMMAND = [sys.executable, "-m", "dev"]
 TIMEOUT_SECONDS = 60
@@ -66,9 +66,8 @@ def start_dev_server(mode, **environment):
 @pytest.fixture(scope="module")
 def closed_urls():
     """DATABASE_URL and REDIS_URL for a port that this test holds and does not listen on."""
-    with socket.socket() as reserved:
-        reserved.bind(("127.0.0.1", 0))
-        address = f"127.0.0.1:{reserved.getsockname()[1]}"
+    with reserve_closed_port() as port:
+        address = f"127.0.0.1:{port}"
         yield {"DATABASE_URL": f"postgresql://{address}/dev", "REDIS_URL": f"redis://{address}"}
 
 

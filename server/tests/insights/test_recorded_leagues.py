@@ -8,9 +8,9 @@ import time_machine
 from dev.fake_providers.recordings import (
     find_recorded_leagues,
     get_recordings_directory,
-    replay_recordings,
 )
-from dev.fake_providers.server import create_fake_providers_app, serve_fake_providers
+from dev.fake_providers.server import create_replaying_providers_app
+from dev.loopback import serve_http
 from faircatch.leagues.importing import import_league
 from faircatch.leagues.snapshot import load_league_snapshot
 from faircatch.players.refresh import refresh_values
@@ -25,9 +25,8 @@ VALUES_RECORDED_AT = datetime(2026, 5, 23, tzinfo=UTC)
 
 def import_recorded_snapshots(user, config):
     directory = get_recordings_directory()
-    fakes_app = create_fake_providers_app()
-    replay_recordings(fakes_app, directory)
-    with time_machine.travel(VALUES_RECORDED_AT), serve_fake_providers(fakes_app) as fakes_url:
+    fakes_app = create_replaying_providers_app()
+    with time_machine.travel(VALUES_RECORDED_AT), serve_http(fakes_app) as fakes_url:
         config.sleeper_base_url = fakes_url
         refresh_values(Sport.NFL)
         return [

@@ -20,6 +20,7 @@ from tests.leagues.provider_routes import (
 )
 from tests.players.factories import create_player
 from tests.providers.scripted_server import Reply
+from tests.support import run_in_parallel
 
 LEAGUE_PATH = f"/v1/league/{SLEEPER_ID}"
 
@@ -117,7 +118,7 @@ def test_second_import_updates_the_league(client, server):
     assert list_team_values(second_league, "id") == list_team_values(first_league, "id")
 
 
-def test_parallel_imports_save_one_league(client, server, run_in_parallel):
+def test_parallel_imports_save_one_league(client, server):
     barrier = Barrier(4, timeout=10)
 
     def reply_together(_request):

@@ -3,7 +3,6 @@ from datetime import UTC, datetime
 import pytest
 
 from tests.players.feeds import build_mlb_routes, build_off_season_routes
-from tests.providers.scripted_server import serve_scripted_responses
 
 
 @pytest.fixture
@@ -15,10 +14,9 @@ def set_today(time_machine):
 
 
 @pytest.fixture
-def providers(app, config, set_today):
+def providers(server, config, set_today):
     """A scripted server with valid feeds for both sports. Today is 2027-01-11."""
     set_today("2027-01-11")
     config.mlb_reference_league_id = "77"
-    with serve_scripted_responses(config) as server:
-        server.routes = build_off_season_routes() | build_mlb_routes()
-        yield server
+    server.routes = build_off_season_routes() | build_mlb_routes()
+    return server

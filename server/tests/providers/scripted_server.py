@@ -4,11 +4,12 @@ import json
 from collections.abc import Iterable
 from contextlib import contextmanager
 from dataclasses import dataclass, field
-from threading import Event, Thread
+from threading import Event
 from typing import Any
 
 from werkzeug import Request, Response
-from werkzeug.serving import WSGIRequestHandler, make_server
+
+from dev.loopback import serve_http
 
 BASE_URL_SETTINGS = [
     "sleeper_base_url",
@@ -74,27 +75,15 @@ class ScriptedServer:
         return response(environ, start_response)
 
 
-class QuietRequestHandler(WSGIRequestHandler):
-    def log(self, *_args):
-        """Keep access lines out of the test output."""
-
-
 @contextmanager
 def serve_scripted_responses(config=None):
     """Yield a running `ScriptedServer`. With `config`, point every provider's base URL at it."""
     scripted_server = ScriptedServer()
-    http_server = make_server(
-        "127.0.0.1", 0, scripted_server, threaded=True, request_handler=QuietRequestHandler
-    )
-    scripted_server.url = f"http://127.0.0.1:{http_server.port}"
-    if config is not None:
-        for setting in BASE_URL_SETTINGS:
-            setattr(config, setting, scripted_server.url)
-    thread = Thread(target=http_server.serve_forever, kwargs={"poll_interval": 0.005})
-    thread.start()
-    try:
-        yield scripted_server
-    finally:
-        scripted_server.stopped.set()
-        http_server.shutdown()
-        thread.join()
+    with serve_http(scripted_server) as scripted_server.url:
+        if config is not None:
+            for setting in BASE_URL_SETTINGS:
+                setattr(config, setting, scripted_server.url)
+        try:
+            yield scripted_server
+        finally:
+            scripted_server.stopped.set()

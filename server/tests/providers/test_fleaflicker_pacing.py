@@ -50,8 +50,8 @@ def test_budget_is_stored_outside_the_process():
     assert not try_reserve(pacing.reserve_import_requests)
 
 
-def test_budget_still_applies_while_redis_is_unreachable(config, unused_port):
-    config.rate_limit_storage_url = f"redis://127.0.0.1:{unused_port}"
+def test_budget_still_applies_while_redis_is_unreachable(config, closed_port):
+    config.rate_limit_storage_url = f"redis://127.0.0.1:{closed_port}"
 
     assert count_reservations(pacing.reserve_import_requests) == 3
 

@@ -59,9 +59,9 @@ def test_size_limit_applies_to_the_decompressed_body(server):
         fetch_json(server.url, create_import_deadline())
 
 
-def test_refused_connection_means_provider_unavailable(unused_port):
+def test_refused_connection_means_provider_unavailable(closed_port):
     with pytest.raises(ProviderUnavailableError):
-        fetch_json(f"http://127.0.0.1:{unused_port}", create_import_deadline())
+        fetch_json(f"http://127.0.0.1:{closed_port}", create_import_deadline())
 
 
 def test_body_shorter_than_its_content_length_fails():

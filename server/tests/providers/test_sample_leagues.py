@@ -6,7 +6,8 @@ import pytest
 import requests
 
 from dev import sample_leagues as samples
-from dev.fake_providers.server import serve_fake_providers
+from dev.fake_providers.server import create_fake_providers_app
+from dev.loopback import serve_http
 from dev.sample_players import get_sample_players
 from faircatch.providers.errors import (
     LeagueNotFoundError,
@@ -25,7 +26,7 @@ from tests.providers.scripted_server import BASE_URL_SETTINGS
 
 @pytest.fixture(scope="module")
 def fake_url():
-    with serve_fake_providers() as url:
+    with serve_http(create_fake_providers_app()) as url:
         yield url
 
 

@@ -4,8 +4,8 @@ import pytest
 
 from faircatch.database import db
 from faircatch.providers.types import Provider
-from tests.accounts.support import run_in_parallel
 from tests.leagues.factories import create_league
+from tests.support import run_in_parallel
 from tests.trades.factories import build_trade_body
 
 

@@ -12,10 +12,10 @@ from urllib.parse import quote, urlencode
 
 from sqlalchemy import delete
 
+from faircatch.accounts.locking import lock_current_user
 from faircatch.accounts.models import User
 from faircatch.database import db, get_utc_now
 from faircatch.leagues.errors import InvalidYahooStateError
-from faircatch.leagues.service import lock_user
 from faircatch.leagues.yahoo.models import YahooAuthorization, YahooConnection
 from faircatch.leagues.yahoo.tokens import build_token_columns, require_yahoo_configured
 from faircatch.providers.http import create_import_deadline
@@ -35,7 +35,7 @@ def start_authorization(user: User) -> str:
     """Return the Yahoo URL at which `user` grants access."""
     require_yahoo_configured()
     state = secrets.token_urlsafe(32)
-    lock_user(user)
+    lock_current_user(user)
     db.session.merge(
         YahooAuthorization(
             user_id=user.id,
@@ -60,7 +60,7 @@ def complete_authorization(user: User, code: str, state: str) -> None:
     require_yahoo_configured()
     _consume_state(user, state)
     tokens = exchange_code(code, create_import_deadline())
-    lock_user(user)
+    lock_current_user(user)
     db.session.merge(YahooConnection(user_id=user.id, **build_token_columns(tokens)))
     db.session.commit()
 

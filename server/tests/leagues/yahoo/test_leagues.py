@@ -2,12 +2,15 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from faircatch.accounts.models import Plan
 from faircatch.ai.models import AiRequest, ReportKind
 from faircatch.database import db
 from faircatch.leagues.service import get_owned_league
 from faircatch.leagues.snapshot import load_league_snapshot
 from faircatch.providers.types import Provider
+from faircatch.trades.models import Trade
 from faircatch.valuation.types import Sport
+from tests.ai.api import post_request
 from tests.leagues.api import get_extra_asset, list_leagues, patch_league, post_refresh
 from tests.leagues.factories import create_league
 from tests.leagues.provider_routes import YAHOO_KEY, build_yahoo_player, build_yahoo_routes
@@ -117,3 +120,19 @@ def test_purge_removes_the_reports_on_yahoo_leagues_and_trades(app, client, user
     app.test_cli_runner().invoke(args=["purge-yahoo"])
 
     assert db.session.scalars(select(AiRequest.target_id)).all() == ["unrelated"]
+
+
+def test_purge_removes_what_was_made_after_its_league_was_deleted(app, create_client, create_user):
+    user = create_user(plan=Plan.PRO_MONTHLY)
+    client = create_client(user)
+    for provider in (Provider.YAHOO, Provider.SLEEPER):
+        league_id = str(create_league(user, provider=provider).id)
+        client.delete(f"/leagues/{league_id}")
+        trade = build_trade_body(leagueId=league_id)
+        assert client.post("/trades", json=trade).json["leagueProvider"] == provider
+        assert post_request(client, "breakdown", provider, trade=trade).status_code == 202
+
+    app.test_cli_runner().invoke(args=["purge-yahoo"])
+
+    assert db.session.scalars(select(Trade.league_provider)).all() == ["sleeper"]
+    assert db.session.scalars(select(AiRequest.target_id)).all() == ["sleeper"]

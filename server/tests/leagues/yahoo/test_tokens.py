@@ -11,6 +11,7 @@ from tests.leagues.api import get_league, post_refresh
 from tests.leagues.provider_routes import YAHOO_KEY
 from tests.leagues.yahoo.api import TOKEN_PATH, connect_yahoo, import_yahoo_league, is_connected
 from tests.providers.scripted_server import Reply, build_json_reply
+from tests.support import run_in_parallel
 
 SETTINGS_PATH = f"/fantasy/v2/league/{YAHOO_KEY};out=settings,standings"
 EXPIRED_TOKEN_REPLY = Reply(401, 'oauth_problem="token_expired"')
@@ -39,9 +40,7 @@ def test_expired_token_is_refreshed_and_the_rotated_pair_is_stored(connected_cli
     assert server.requests[-1].headers["Authorization"] == "Bearer access-3"
 
 
-def test_parallel_requests_with_a_rejected_token_refresh_once(
-    connected_client, server, run_in_parallel
-):
+def test_parallel_requests_with_a_rejected_token_refresh_once(connected_client, server):
     settings, barrier = server.routes[SETTINGS_PATH], Barrier(4, timeout=10)
 
     def reject_first_token(request):
