@@ -3,6 +3,7 @@
 from pathlib import Path
 from typing import Any
 
+import orjson
 from flask import Flask
 from flask_smorest import Api
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -85,7 +86,11 @@ def _build_flask_settings(config: Config) -> dict[str, Any]:
         "API_VERSION": "1",
         "OPENAPI_VERSION": "3.1.0",
         "SQLALCHEMY_DATABASE_URI": config.database_url,
-        "SQLALCHEMY_ENGINE_OPTIONS": {**config.database_engine_options, "hide_parameters": True},
+        "SQLALCHEMY_ENGINE_OPTIONS": {
+            **config.database_engine_options,
+            "hide_parameters": True,
+            "json_deserializer": orjson.loads,
+        },
         "MAIL_SERVER": config.mail_server,
         "MAIL_PORT": config.mail_port,
         "MAIL_USE_TLS": config.mail_use_tls,

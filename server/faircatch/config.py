@@ -9,6 +9,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 SETTING_GROUPS = (
     ("mail_username", "mail_password"),
     ("yahoo_client_id", "yahoo_client_secret", "yahoo_redirect_uri"),
+    ("apple_issuer_id", "apple_key_id", "apple_private_key"),
+    ("llm_base_url", "llm_model"),
 )
 
 

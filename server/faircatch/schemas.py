@@ -1,5 +1,6 @@
 """The base schema and the fields that several resources share."""
 
+import dataclasses
 import re
 from typing import Any
 
@@ -49,3 +50,8 @@ class LeagueFormatSchema(LeagueFormatFields):
     @post_load
     def build_format(self, values: dict[str, Any], **_options: Any) -> LeagueFormat:
         return LeagueFormat(**values)
+
+
+def get_field_values(instance: Any) -> dict[str, Any]:
+    """Return a dataclass's fields as a schema's input. Unlike `asdict`, this copies no value."""
+    return {field.name: getattr(instance, field.name) for field in dataclasses.fields(instance)}

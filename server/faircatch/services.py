@@ -34,8 +34,6 @@ def _create_store_verifiers(config: Config) -> dict[Store, StoreVerifier]:
             key_id=config.apple_key_id,
             private_key=jwt.Key.load(config.apple_private_key.get_secret_value(), "ES256"),
         )
-    elif config.apple_issuer_id or config.apple_key_id or config.apple_private_key:
-        raise ValueError("APPLE_ISSUER_ID, APPLE_KEY_ID and APPLE_PRIVATE_KEY must all be set.")
     if config.google_service_account_json:
         account_json = config.google_service_account_json.get_secret_value()
         account = ServiceAccount.model_validate_json(account_json)
@@ -48,8 +46,6 @@ def _create_store_verifiers(config: Config) -> dict[Store, StoreVerifier]:
 
 
 def _create_report_writer(config: Config) -> ReportWriter:
-    if config.llm_base_url is None:
-        return RuleBasedWriter()
-    if config.llm_model is None:
-        raise ValueError("LLM_MODEL must be set when LLM_BASE_URL is set.")
-    return LanguageModelWriter(config.llm_base_url, config.llm_model, config.llm_api_key)
+    if config.llm_base_url and config.llm_model:
+        return LanguageModelWriter(config.llm_base_url, config.llm_model, config.llm_api_key)
+    return RuleBasedWriter()

@@ -8,7 +8,7 @@ from flask_migrate import upgrade
 from hypothesis import settings
 
 from dev import clients
-from dev.application import BASE_SETTINGS
+from dev.application import BASE_SETTINGS, configure_quiet_logging
 from dev.backends import open_temporary_backend
 from dev.loopback import serve_smtp
 from dev.mail_inbox import Inbox
@@ -23,6 +23,7 @@ from tests.support import reserve_closed_port
 
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 settings.load_profile("seeded")
+configure_quiet_logging()
 
 
 @pytest.fixture(scope="session")
@@ -43,7 +44,7 @@ def base_settings():
 
 @pytest.fixture(scope="session")
 def base_config(base_settings):
-    return Config(**base_settings, run_tasks_inline=True, llm_base_url=None)
+    return Config(**base_settings, run_tasks_inline=True, llm_base_url=None, llm_model=None)
 
 
 @pytest.fixture(scope="session")

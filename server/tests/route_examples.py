@@ -17,7 +17,7 @@ from dev.sample_leagues import SLEEPER_USERNAME
 from faircatch.accounts.models import Plan
 from faircatch.accounts.tokens import start_token_family
 from faircatch.database import get_utc_now
-from tests.trades.factories import build_league_trade_body
+from tests.trades.factories import build_league_trade_body, build_lineup_impact_body
 
 LEAGUE_PATH = "/leagues/{league_id}"
 TEAM_PATH = LEAGUE_PATH + "/teams/{team_id}"
@@ -64,10 +64,7 @@ class RouteExamples:
         """Return, by method and path, a function that prepares the rows that its request needs."""
         league = {"league_id": self.league["id"]}
         report_target = {"targetId": self.league["id"]}
-        moves = [
-            {key: asset[key] for key in ("playerId", "fromTeamKey", "toTeamKey")}
-            for asset in self.trade["assets"]
-        ]
+        moves = build_lineup_impact_body(self.trade)
         return {
             "GET /health": Example,
             "GET /players": lambda: Example(query={"sport": "NFL"}),
@@ -89,7 +86,7 @@ class RouteExamples:
             f"GET {LEAGUE_PATH}/ideas": lambda: Example(
                 league, {"outgoingAssetId": self.teams[0]["playerIds"][2]}
             ),
-            f"POST {LEAGUE_PATH}/lineup-impact": lambda: Example(league, body={"assets": moves}),
+            f"POST {LEAGUE_PATH}/lineup-impact": lambda: Example(league, body=moves),
             "POST /leagues": lambda: Example(body=self._build_manual_body(len(self.teams))),
             f"DELETE {LEAGUE_PATH}": self._prepare_manual_league,
             f"POST {LEAGUE_PATH}/teams": lambda: self._prepare_manual_league({"name": "New"}),

@@ -3,7 +3,6 @@
 import socket
 import subprocess
 import sys
-import time
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from threading import Barrier
@@ -36,13 +35,6 @@ def run_in_parallel(function, thread_count):
 
     with ThreadPoolExecutor(thread_count) as executor:
         return list(executor.map(run_after_barrier, range(thread_count)))
-
-
-def wait_until(condition, timeout_seconds=15):
-    deadline = time.monotonic() + timeout_seconds
-    while not condition():
-        assert time.monotonic() < deadline, f"Condition not met in {timeout_seconds} seconds."
-        time.sleep(0.02)
 
 
 def build_bearer_header(token):

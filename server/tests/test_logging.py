@@ -16,9 +16,10 @@ from dev.fake_providers.server import create_fake_providers_app
 from dev.fake_providers.yahoo_leagues import ACCESS_TOKEN_PREFIX, REFRESH_TOKEN_PREFIX
 from dev.loopback import serve_http, serve_smtp
 from dev.mail_inbox import Inbox
+from dev.polling import wait_until
 from dev.processes import run_production_api, run_production_worker
 from tests.leagues.yahoo.api import parse_query
-from tests.support import build_bearer_header, run_flask_command, wait_until
+from tests.support import build_bearer_header, run_flask_command
 from tests.trades.factories import build_trade_body
 
 EMAIL = "ada.lovelace@example.com"

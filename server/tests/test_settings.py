@@ -41,7 +41,9 @@ def test_short_secret_key_is_refused_without_being_quoted(load_config):
     assert "hunter2" not in str(error.value)
 
 
-@pytest.mark.parametrize("name", ["yahoo_client_id", "mail_username"])
+@pytest.mark.parametrize(
+    "name", ["apple_key_id", "llm_base_url", "mail_username", "yahoo_client_id"]
+)
 def test_incomplete_credentials_are_refused(load_config, name):
     with pytest.raises(ValidationError, match="must all be set"):
         load_config(**{name: "value"})

@@ -6,11 +6,12 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, update
 
+from faircatch.accounts.locking import lock_user
 from faircatch.accounts.models import Plan
 from faircatch.ai.errors import FailureCode
 from faircatch.ai.models import AiRequest, RequestStatus
 from faircatch.ai.report import Report
-from faircatch.billing.plans import count_use, lock_user
+from faircatch.billing.plans import count_use
 from faircatch.database import db, get_utc_now
 from faircatch.events import Event, emit_to_user
 

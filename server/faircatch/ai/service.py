@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
+from faircatch.accounts.locking import lock_current_user
 from faircatch.accounts.models import User
 from faircatch.ai.errors import FailureCode, TeamNotChosenError
 from faircatch.ai.lifecycle import fail_request, fail_timed_out_requests
@@ -15,7 +16,6 @@ from faircatch.ai.quota import require_available_use
 from faircatch.ai.schemas import AiRequestInputSchema
 from faircatch.ai.tasks import generate_report
 from faircatch.billing.entitlement import refresh_plan_if_expired
-from faircatch.billing.plans import lock_current_user
 from faircatch.database import db, get_utc_now
 from faircatch.errors import InvalidRequestError, NotFoundError, ServiceUnavailableError
 from faircatch.leagues.models import League

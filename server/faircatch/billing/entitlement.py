@@ -5,10 +5,11 @@ from datetime import timedelta
 import structlog
 from sqlalchemy import update
 
+from faircatch.accounts.locking import lock_current_user
 from faircatch.accounts.models import User
 from faircatch.billing.errors import StoreUnavailableError
 from faircatch.billing.models import Subscription
-from faircatch.billing.plans import lock_current_user, update_plan
+from faircatch.billing.plans import update_plan
 from faircatch.billing.subscriptions import refresh_subscription
 from faircatch.database import db, get_utc_now
 

@@ -5,26 +5,14 @@ from uuid import UUID
 
 from sqlalchemy import select, update
 
+from faircatch.accounts.locking import lock_user
 from faircatch.accounts.models import Plan, User
 from faircatch.billing.models import Subscription
 from faircatch.database import db, get_utc_now
-from faircatch.errors import UnauthorizedError
 from faircatch.events import Event, emit_to_user
 
 # How long a plan outlasts its period while the store cannot say whether it was renewed.
 STORE_OUTAGE_GRACE_PERIOD = timedelta(days=3)
-
-
-def lock_user(user_id: UUID) -> User | None:
-    """Reload and lock the user's row. Every change to a plan or a use count holds this lock."""
-    return db.session.get(
-        User, user_id, with_for_update={"key_share": True}, populate_existing=True
-    )
-
-
-def lock_current_user(user: User) -> None:
-    if lock_user(user.id) is None:
-        raise UnauthorizedError("The account was deleted during the request.")
 
 
 def update_plan(user_id: UUID) -> None:

@@ -7,6 +7,7 @@ import structlog
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
+from faircatch.accounts.locking import lock_current_user, lock_user
 from faircatch.accounts.models import User
 from faircatch.billing.errors import (
     InvalidPurchaseError,
@@ -16,7 +17,7 @@ from faircatch.billing.errors import (
     StoreUnavailableError,
 )
 from faircatch.billing.models import Subscription
-from faircatch.billing.plans import lock_current_user, lock_user, update_plan
+from faircatch.billing.plans import update_plan
 from faircatch.billing.verification import (
     Store,
     StoreSubscription,

@@ -1,11 +1,11 @@
 """Converts analysis results to the inputs of the response schemas."""
 
 from collections.abc import Sequence
-from dataclasses import fields
 from typing import Any
 from uuid import UUID
 
 from faircatch.insights.status import InsightsStatus
+from faircatch.schemas import get_field_values
 from faircatch.valuation.ideas.explanation import TradeIdea
 from faircatch.valuation.league_analysis import TeamAnalysis
 from faircatch.valuation.types import Slot
@@ -14,7 +14,7 @@ from faircatch.valuation.types import Slot
 def build_team_record(team: TeamAnalysis, slots: Sequence[Slot]) -> dict[str, Any]:
     roster = team.roster
     return {
-        **_read_fields(team),
+        **get_field_values(team),
         "lineup": [
             {"label": slot.label, "player_id": starter and starter.id}
             for slot, starter in zip(slots, roster.lineup, strict=True)
@@ -29,10 +29,5 @@ def build_team_record(team: TeamAnalysis, slots: Sequence[Slot]) -> dict[str, An
 def build_idea_list_record(league_id: UUID, ideas: Sequence[TradeIdea]) -> dict[str, Any]:
     return {
         "status": InsightsStatus.READY if ideas else InsightsStatus.NO_IDEAS_FOUND,
-        "ideas": [{**_read_fields(idea), "league_id": league_id} for idea in ideas],
+        "ideas": [{**get_field_values(idea), "league_id": league_id} for idea in ideas],
     }
-
-
-def _read_fields(instance: TeamAnalysis | TradeIdea) -> dict[str, Any]:
-    """Unlike `dataclasses.asdict`, this copies no nested value."""
-    return {field.name: getattr(instance, field.name) for field in fields(instance)}

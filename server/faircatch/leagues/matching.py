@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Mapping, Sequence
-from dataclasses import dataclass
+from functools import cached_property
 
 from faircatch.providers.normalization import normalize_name
 from faircatch.providers.types import Provider, ProviderPlayer
@@ -12,27 +12,42 @@ SPORTRADAR = "sportradar"
 DEFENSE_POSITION = "DEF"
 
 
-@dataclass(frozen=True, slots=True)
 class PlayerIndex:
-    # Keyed by (the ID's issuer, the ID). The feeds give some IDs to several players.
-    assets_by_external_id: Mapping[tuple[str, str], Sequence[Asset]]
-    assets_by_name: Mapping[str, Sequence[Asset]]
-    defenses_by_team: Mapping[str, Asset]
+    """Indexes (asset, its external IDs by issuer) pairs.
 
+    Each lookup table is built on first use: a Sleeper league, for example, needs only one.
+    """
 
-def build_player_index(players: Iterable[tuple[Asset, Mapping[str, str]]]) -> PlayerIndex:
-    """Index (asset, its external IDs by issuer) pairs."""
-    assets_by_external_id = defaultdict(list)
-    assets_by_name = defaultdict(list)
-    defenses_by_team = {}
-    for asset, external_ids in players:
-        # A manual league's provider ID is the asset ID.
-        for key in [*external_ids.items(), (Provider.MANUAL, asset.id)]:
-            assets_by_external_id[key].append(asset)
-        assets_by_name[normalize_name(asset.name)].append(asset)
-        if asset.position == DEFENSE_POSITION and asset.team:
-            defenses_by_team[asset.team] = asset
-    return PlayerIndex(dict(assets_by_external_id), dict(assets_by_name), defenses_by_team)
+    def __init__(self, players: Iterable[tuple[Asset, Mapping[str, str]]]) -> None:
+        self._players = list(players)
+        self._assets_by_issuer: dict[str, dict[str, Asset | None]] = {}
+
+    def find_asset(self, issuer: str, external_id: str) -> Asset | None:
+        """Return None also for an ID that the feeds give to several players."""
+        if issuer not in self._assets_by_issuer:
+            self._assets_by_issuer[issuer] = self._index_external_ids(issuer)
+        return self._assets_by_issuer[issuer].get(external_id)
+
+    @cached_property
+    def assets_by_name(self) -> Mapping[str, Sequence[Asset]]:
+        assets_by_name = defaultdict(list)
+        for asset, _external_ids in self._players:
+            assets_by_name[normalize_name(asset.name)].append(asset)
+        return dict(assets_by_name)
+
+    @cached_property
+    def defenses_by_team(self) -> Mapping[str, Asset]:
+        defenses = (asset for asset, _ in self._players if asset.position == DEFENSE_POSITION)
+        return {asset.team: asset for asset in defenses if asset.team}
+
+    def _index_external_ids(self, issuer: str) -> dict[str, Asset | None]:
+        assets: dict[str, Asset | None] = {}
+        for asset, external_ids in self._players:
+            # A manual league's provider ID is the asset ID.
+            external_id = asset.id if issuer == Provider.MANUAL else external_ids.get(issuer)
+            if external_id:
+                assets[external_id] = None if external_id in assets else asset
+        return assets
 
 
 def match_players(
@@ -67,9 +82,8 @@ def _find_by_id(index: PlayerIndex, provider: Provider, player: ProviderPlayer) 
         (provider, player.athlete_id),
         (SPORTRADAR, player.sportradar_id),
     ]:
-        candidates = index.assets_by_external_id.get((issuer, external_id or ""), ())
-        if external_id and len(candidates) == 1:
-            return candidates[0]
+        if external_id and (asset := index.find_asset(issuer, external_id)):
+            return asset
     return None
 
 

@@ -1,10 +1,11 @@
 """League tables."""
 
-from dataclasses import asdict, fields
+from dataclasses import fields
 from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
+from pydantic import TypeAdapter
 from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -13,6 +14,11 @@ from faircatch.providers.types import Provider, ProviderPick, ProviderPlayer
 from faircatch.valuation.types import LeagueFormat, LeagueType, QbFormat, Slot, Sport, TeamRecord
 
 FORMAT_FIELD_NAMES = tuple(field.name for field in fields(LeagueFormat))
+
+# These convert the JSON columns. A field that is added to one of the classes needs a default.
+PLAYERS_ADAPTER = TypeAdapter(tuple[ProviderPlayer, ...])
+PICKS_ADAPTER = TypeAdapter(tuple[ProviderPick, ...])
+SLOTS_ADAPTER = TypeAdapter(tuple[Slot, ...])
 
 
 class Team(Model):
@@ -51,22 +57,19 @@ class Team(Model):
     @property
     def players(self) -> tuple[ProviderPlayer, ...]:
         """In a manual league, each `provider_id` is an asset ID."""
-        return tuple(
-            ProviderPlayer(**{**row, "positions": tuple(row["positions"])})
-            for row in self.player_rows
-        )
+        return PLAYERS_ADAPTER.validate_python(self.player_rows)
 
     @players.setter
     def players(self, players: tuple[ProviderPlayer, ...]) -> None:
-        self.player_rows = [asdict(player) for player in players]
+        self.player_rows = PLAYERS_ADAPTER.dump_python(players, mode="json", exclude_defaults=True)
 
     @property
     def picks(self) -> tuple[ProviderPick, ...]:
-        return tuple(ProviderPick(**row) for row in self.pick_rows)
+        return PICKS_ADAPTER.validate_python(self.pick_rows)
 
     @picks.setter
     def picks(self, picks: tuple[ProviderPick, ...]) -> None:
-        self.pick_rows = [asdict(pick) for pick in picks]
+        self.pick_rows = PICKS_ADAPTER.dump_python(picks, mode="json")
 
 
 class League(Model):
@@ -121,11 +124,11 @@ class League(Model):
 
     @property
     def slots(self) -> tuple[Slot, ...]:
-        return tuple(Slot(row["label"], tuple(row["eligible_positions"])) for row in self.slot_rows)
+        return SLOTS_ADAPTER.validate_python(self.slot_rows)
 
     @slots.setter
     def slots(self, slots: tuple[Slot, ...]) -> None:
-        self.slot_rows = [asdict(slot) for slot in slots]
+        self.slot_rows = SLOTS_ADAPTER.dump_python(slots, mode="json")
 
     @property
     def is_syncing(self) -> bool:
@@ -142,10 +145,6 @@ class League(Model):
     @property
     def team_count(self) -> int:
         return len(self.teams)
-
-    @property
-    def my_team_rank(self) -> int | None:
-        return next((team.power_rank for team in self.teams if team.id == self.my_team_id), None)
 
 
 class DeletedLeague(Model):

@@ -1,15 +1,22 @@
-"""Builds the input of `LeagueSchema.dump`."""
+"""Builds the inputs of `LeagueSchema` and `LeagueSummarySchema`."""
 
-from dataclasses import asdict
 from typing import Any
 
 from faircatch.leagues.models import League
 from faircatch.leagues.rosters import ResolvedTeam, RosterEntry, halve_value, resolve_teams
 from faircatch.leagues.schemas import LeagueSummarySchema
 from faircatch.players.catalog import PlayerCatalog, get_catalog
+from faircatch.schemas import get_field_values
 
-STORED_FIELD_NAMES = (*LeagueSummarySchema().fields, "slots", "roster_limit")
+STORED_FIELD_NAMES = LeagueSummarySchema().fields.keys() - {"team_count", "my_team_rank"}
 TREND_FIELD_NAMES = ("trend_30d", "dynasty_trend_30d")
+
+
+def build_league_summary(
+    league: League, team_count: int, my_team_rank: int | None
+) -> dict[str, Any]:
+    stored_values = {name: getattr(league, name) for name in STORED_FIELD_NAMES}
+    return {**stored_values, "team_count": team_count, "my_team_rank": my_team_rank}
 
 
 def build_league_response(league: League) -> dict[str, Any]:
@@ -21,8 +28,11 @@ def build_league_response(league: League) -> dict[str, Any]:
         for entry in (*team.players, *team.picks)
         if entry.asset.id not in catalog.listed_ids
     }
+    my_team_ranks = (team.power_rank for team in league.teams if team.id == league.my_team_id)
     return {
-        **{name: getattr(league, name) for name in STORED_FIELD_NAMES},
+        **build_league_summary(league, league.team_count, next(my_team_ranks, None)),
+        "slots": league.slots,
+        "roster_limit": league.roster_limit,
         "teams": [_build_team(team) for team in teams],
         "extra_assets": [_build_asset(league, entry, catalog) for entry in extra_entries.values()],
     }
@@ -52,8 +62,8 @@ def _build_asset(league: League, entry: RosterEntry, catalog: PlayerCatalog) -> 
         "dynasty_trend_30d": [],
         "provider_ids": {},
         "updated_at": catalog.updated_at or league.synced_at,
-        **(catalog.records_by_id[entry.source_id] if entry.source_id else {}),
-        **asdict(entry.asset),
+        **(catalog.build_record(entry.source_id) if entry.source_id else {}),
+        **get_field_values(entry.asset),
         "original_team_id": entry.original_team_id,
     }
     if entry.is_two_way_half:

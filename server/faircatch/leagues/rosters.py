@@ -5,7 +5,7 @@ from functools import lru_cache
 from urllib.parse import quote
 from uuid import UUID
 
-from faircatch.leagues.matching import PlayerIndex, build_player_index, match_players
+from faircatch.leagues.matching import PlayerIndex, match_players
 from faircatch.leagues.models import League, Team
 from faircatch.leagues.picks import build_pick_asset, has_tradable_picks
 from faircatch.players.catalog import PlayerCatalog
@@ -58,8 +58,8 @@ def halve_value(value: int) -> int:
 
 @lru_cache(maxsize=len(Sport))
 def _get_player_index(catalog: PlayerCatalog) -> PlayerIndex:
-    return build_player_index(
-        (asset, catalog.records_by_id[asset.id]["provider_ids"])
+    return PlayerIndex(
+        (asset, catalog.details_by_id[asset.id].provider_ids)
         for asset in catalog.assets_by_id.values()
         if asset.position != PICK_POSITION
     )

@@ -8,7 +8,7 @@ from flask_smorest import Blueprint
 from faircatch.accounts.authentication import get_current_user, require_user
 from faircatch.leagues import importing, manual_routes, service
 from faircatch.leagues.limits import limit_provider_requests
-from faircatch.leagues.responses import build_league_response
+from faircatch.leagues.responses import build_league_response, build_league_summary
 from faircatch.leagues.schemas import (
     LeagueImportSchema,
     LeagueListSchema,
@@ -32,7 +32,8 @@ blueprint.register_blueprint(yahoo_routes.blueprint)
 @blueprint.response(200, LeagueListSchema)
 def list_leagues() -> dict[str, Any]:
     """List the user's leagues, newest first."""
-    return {"leagues": service.list_leagues(get_current_user())}
+    rows = service.list_leagues(get_current_user())
+    return {"leagues": [build_league_summary(*row) for row in rows]}
 
 
 @blueprint.post("/leagues/import")

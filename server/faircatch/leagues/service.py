@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Row, Select, func, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from faircatch.accounts.locking import lock_current_user
@@ -16,12 +16,13 @@ from faircatch.leagues.snapshot import load_league_snapshot
 from faircatch.valuation.power_ranking import rank_teams
 
 
-def list_leagues(user: User) -> Sequence[League]:
-    """Return the user's leagues, newest first, without loading any roster."""
-    return db.session.scalars(
-        select(League)
-        .filter_by(owner_id=user.id)
-        .options(selectinload(League.teams).load_only(Team.power_rank))
+def list_leagues(user: User) -> Sequence[Row[League, int, int | None]]:
+    """Return the user's leagues, newest first, each with its team count and `my_team_rank`."""
+    team_count = select(func.count()).where(Team.league_id == League.id).scalar_subquery()
+    my_team_rank = select(Team.power_rank).where(Team.id == League.my_team_id).scalar_subquery()
+    return db.session.execute(
+        select(League, team_count, my_team_rank)
+        .where(League.owner_id == user.id)
         .order_by(League.imported_at.desc(), League.id)
     ).all()
 

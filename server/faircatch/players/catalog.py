@@ -4,43 +4,27 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
 from threading import Lock
-from typing import TypedDict, TypeVar
+from typing import Any, NamedTuple
 
 from sqlalchemy import select
+from sqlalchemy.orm import InstrumentedAttribute
 
 from faircatch.database import db
 from faircatch.players.models import Player, ValueRefresh, ValueSnapshot
 from faircatch.players.picks import PickTier, get_equivalent_pick_id, get_next_draft_season
-from faircatch.players.trends import build_trends
+from faircatch.players.trends import ValueHistory, build_history, build_trend
+from faircatch.schemas import get_field_values
 from faircatch.valuation.types import Asset, Sport
-
-Row = TypeVar("Row", Player, ValueSnapshot)
 
 EMPTY_VERSION = "empty"
 # An NFL player without a value is listed only if he has a team and one of these positions.
 LISTED_NFL_POSITIONS = frozenset({"QB", "RB", "WR", "TE", "K", "DEF"})
 
 
-class PlayerRecord(TypedDict):
-    """The input of `PlayerSchema.dump`."""
-
-    id: str
-    sport: Sport
-    name: str
-    team: str | None
-    position: str
-    eligible_positions: list[str]
-    age: int | None
-    injury_status: str | None
-    base_value: int
-    dynasty_value: int | None
-    ros_value: int | None
+class AssetDetails(NamedTuple):
     overall_rank: int
     position_rank: int
-    trend_30d: list[int]
-    dynasty_trend_30d: list[int]
     provider_ids: dict[str, str]
-    updated_at: datetime
 
 
 @dataclass(frozen=True, eq=False)
@@ -52,9 +36,21 @@ class PlayerCatalog:
     updated_at: datetime | None = None
     # Every stored player, defensive players and free agents included, and the generic picks.
     assets_by_id: Mapping[str, Asset] = field(default_factory=dict)
-    records_by_id: Mapping[str, PlayerRecord] = field(default_factory=dict)
+    details_by_id: Mapping[str, AssetDetails] = field(default_factory=dict)
+    season_history: ValueHistory = ()
+    dynasty_history: ValueHistory = ()
     # The assets that GET /players returns.
     listed_ids: frozenset[str] = frozenset()
+
+    def build_record(self, asset_id: str) -> dict[str, Any]:
+        """Return the input of `PlayerSchema.dump`."""
+        return {
+            **get_field_values(self.assets_by_id[asset_id]),
+            **self.details_by_id[asset_id]._asdict(),
+            "trend_30d": build_trend(self.season_history, asset_id),
+            "dynasty_trend_30d": build_trend(self.dynasty_history, asset_id),
+            "updated_at": self.updated_at,
+        }
 
     def get_generic_pick(self, season: int, round_number: int, tier: PickTier) -> Asset | None:
         """Return the generic pick that values a league's pick; None after round 4."""
@@ -94,57 +90,52 @@ def _load_catalog(sport: Sport) -> PlayerCatalog:
     refresh = db.session.get(ValueRefresh, sport, populate_existing=True)
     if refresh is None:
         return PlayerCatalog(sport)
-    players = _load_rows(Player, sport)
-    snapshots = _load_rows(ValueSnapshot, sport)
-    trends = build_trends({snapshot.day: snapshot.season_values for snapshot in snapshots})
-    dynasty_trends = build_trends({snapshot.day: snapshot.dynasty_values for snapshot in snapshots})
+    assets_by_id, details_by_id = _load_players(sport)
     return PlayerCatalog(
         sport=sport,
         version=refresh.version,
         updated_at=refresh.updated_at,
-        assets_by_id={player.id: player.to_asset() for player in players},
-        records_by_id={
-            player.id: _build_record(player, trends, dynasty_trends, refresh.updated_at)
-            for player in players
-        },
-        listed_ids=frozenset(player.id for player in players if _is_listed(player)),
+        assets_by_id=assets_by_id,
+        details_by_id=details_by_id,
+        season_history=_load_history(sport, ValueSnapshot.season_values),
+        dynasty_history=_load_history(sport, ValueSnapshot.dynasty_values),
+        listed_ids=frozenset(asset.id for asset in assets_by_id.values() if _is_listed(asset)),
     )
 
 
-def _load_rows(model: type[Row], sport: Sport) -> Sequence[Row]:
-    statement = select(model).filter_by(sport=sport).execution_options(populate_existing=True)
-    return db.session.scalars(statement).all()
+def _load_players(sport: Sport) -> tuple[dict[str, Asset], dict[str, AssetDetails]]:
+    # Plain tuples load several times faster than ORM instances, and a request is waiting.
+    query = select(
+        Player.id,
+        Player.name,
+        Player.position,
+        Player.eligible_positions,
+        Player.overall_rank,
+        Player.position_rank,
+        Player.provider_ids,
+        # The remaining `Asset` fields, in their order.
+        Player.team,
+        Player.age,
+        Player.injury_status,
+        Player.base_value,
+        Player.dynasty_value,
+        Player.ros_value,
+    )
+    rows: Sequence[Any] = db.session.connection().execute(query.filter_by(sport=sport)).all()
+    assets_by_id, details_by_id = {}, {}
+    for asset_id, name, position, positions, rank, position_rank, provider_ids, *rest in rows:
+        assets_by_id[asset_id] = Asset(asset_id, sport, name, position, tuple(positions), *rest)
+        details_by_id[asset_id] = AssetDetails(rank, position_rank, provider_ids)
+    return assets_by_id, details_by_id
 
 
-def _is_listed(player: Player) -> bool:
-    if player.base_value or player.dynasty_value or player.ros_value:
+def _load_history(sport: Sport, column: InstrumentedAttribute[dict[str, int]]) -> ValueHistory:
+    rows = db.session.execute(select(ValueSnapshot.day, column).filter_by(sport=sport))
+    return build_history(dict(rows.all()))
+
+
+def _is_listed(asset: Asset) -> bool:
+    if asset.base_value or asset.dynasty_value or asset.ros_value:
         return True
-    has_fantasy_position = player.sport is Sport.MLB or player.position in LISTED_NFL_POSITIONS
-    return has_fantasy_position and player.team is not None
-
-
-def _build_record(
-    player: Player,
-    trends: Mapping[str, list[int]],
-    dynasty_trends: Mapping[str, list[int]],
-    updated_at: datetime,
-) -> PlayerRecord:
-    return PlayerRecord(
-        id=player.id,
-        sport=player.sport,
-        name=player.name,
-        team=player.team,
-        position=player.position,
-        eligible_positions=player.eligible_positions,
-        age=player.age,
-        injury_status=player.injury_status,
-        base_value=player.base_value,
-        dynasty_value=player.dynasty_value,
-        ros_value=player.ros_value,
-        overall_rank=player.overall_rank,
-        position_rank=player.position_rank,
-        trend_30d=trends.get(player.id, []),
-        dynasty_trend_30d=dynasty_trends.get(player.id, []),
-        provider_ids=player.provider_ids,
-        updated_at=updated_at,
-    )
+    has_fantasy_position = asset.sport is Sport.MLB or asset.position in LISTED_NFL_POSITIONS
+    return has_fantasy_position and asset.team is not None

@@ -5,7 +5,7 @@ from datetime import date, datetime
 from sqlalchemy.orm import Mapped, mapped_column
 
 from faircatch.database import Model
-from faircatch.valuation.types import Asset, Sport
+from faircatch.valuation.types import Sport
 
 
 class Player(Model):
@@ -29,21 +29,6 @@ class Player(Model):
     position_rank: Mapped[int] = mapped_column(default=0)
     # The keys are "sleeper", "fleaflicker", "yahoo" and "sportradar"; any can be absent.
     provider_ids: Mapped[dict[str, str]] = mapped_column(default=dict)
-
-    def to_asset(self) -> Asset:
-        return Asset(
-            id=self.id,
-            sport=self.sport,
-            name=self.name,
-            position=self.position,
-            eligible_positions=tuple(self.eligible_positions),
-            team=self.team,
-            age=self.age,
-            injury_status=self.injury_status,
-            base_value=self.base_value,
-            dynasty_value=self.dynasty_value,
-            ros_value=self.ros_value,
-        )
 
 
 class ValueRefresh(Model):

@@ -44,7 +44,7 @@ def list_players(sport: Sport) -> Response:
 def _encode_player_list(catalog: PlayerCatalog) -> tuple[bytes, bytes]:
     """Return the JSON body and its gzip form."""
     records = sorted(
-        (catalog.records_by_id[asset_id] for asset_id in catalog.listed_ids),
+        map(catalog.build_record, catalog.listed_ids),
         key=lambda record: (record["overall_rank"] == 0, record["overall_rank"], record["id"]),
     )
     player_list = {"players": records, "updated_at": catalog.updated_at}

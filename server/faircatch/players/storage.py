@@ -2,7 +2,7 @@
 
 from collections import Counter
 from collections.abc import Mapping
-from dataclasses import asdict, dataclass, replace
+from dataclasses import dataclass, replace
 from datetime import date, datetime
 from uuid import uuid4
 
@@ -13,6 +13,7 @@ from faircatch.players.curves import rank_descending
 from faircatch.players.feed_sizes import FeedSizes
 from faircatch.players.models import Player, ValueRefresh, ValueSnapshot
 from faircatch.players.trends import get_first_trend_day
+from faircatch.schemas import get_field_values
 from faircatch.valuation.types import PICK_POSITION, Asset, Sport
 
 
@@ -68,7 +69,7 @@ def _write_players(sport: Sport, assets: list[ValuedAsset]) -> list[Player]:
 def _update_player(player: Player, valued_asset: ValuedAsset) -> None:
     # The source of MLB ages is optional. A day without it must not change dynasty values.
     asset = replace(valued_asset.asset, age=valued_asset.asset.age or player.age)
-    for name, value in asdict(asset).items():
+    for name, value in get_field_values(asset).items():
         setattr(player, name, list(value) if isinstance(value, tuple) else value)
     player.provider_ids = {key: value for key, value in valued_asset.provider_ids.items() if value}
 

@@ -5,10 +5,10 @@ from contextlib import ExitStack
 import pytest
 import socketio
 
+from dev.polling import wait_until
 from dev.processes import run_production_api
 from faircatch.accounts.tokens import start_token_family
 from faircatch.events import Event, emit_to_all
-from tests.support import wait_until
 from tests.trades.factories import build_trade_body
 
 

@@ -2,8 +2,9 @@
 
 from datetime import timedelta
 
+from faircatch.accounts.locking import lock_user
 from faircatch.accounts.models import Plan
-from faircatch.billing.plans import count_use, lock_user
+from faircatch.billing.plans import count_use
 from faircatch.billing.verification import StoreSubscription
 from faircatch.database import db, get_utc_now
 

@@ -3,14 +3,15 @@ import os
 import re
 import subprocess
 import sys
-import time
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from dataclasses import dataclass
+from functools import partial
 
 import pytest
 import requests
 
+from dev.polling import wait_until
 from dev.processes import SERVER_DIRECTORY
 from tests.support import reserve_closed_port
 
@@ -25,11 +26,9 @@ class DevServer:
     fakes_url: str
 
     def wait_for_mail(self, email):
-        deadline = time.monotonic() + TIMEOUT_SECONDS
-        while not (messages := requests.get(f"{self.fakes_url}/mail", {"to": email}).json()):
-            assert time.monotonic() < deadline, f"No mail reached {email}."
-            time.sleep(0.05)
-        return messages[0]
+        list_messages = partial(requests.get, f"{self.fakes_url}/mail", {"to": email})
+        wait_until(lambda: list_messages().json())
+        return list_messages().json()[0]
 
     def fetch_account(self, email):
         """Sign in with the mailed code, and return the account."""

@@ -1,7 +1,7 @@
 from hypothesis import given
 from hypothesis import strategies as st
 
-from faircatch.leagues.matching import build_player_index, match_players
+from faircatch.leagues.matching import PlayerIndex, match_players
 from faircatch.providers.types import Provider, ProviderPlayer
 from faircatch.valuation.types import Asset, Sport
 
@@ -11,7 +11,7 @@ def build_entry(asset_id, name, position="WR", team="CIN", **external_ids):
 
 
 def match_ids(entries, players, provider=Provider.YAHOO):
-    matches = match_players(build_player_index(entries), provider, players)
+    matches = match_players(PlayerIndex(entries), provider, players)
     return {provider_id: asset.id for provider_id, asset in matches.items()}
 
 

@@ -6,7 +6,8 @@ from faircatch.players.refresh import refresh_values
 
 def refresh_records(sport):
     refresh_values(sport)
-    return get_catalog(sport).records_by_id
+    catalog = get_catalog(sport)
+    return {asset_id: catalog.build_record(asset_id) for asset_id in catalog.assets_by_id}
 
 
 def get_best_id(records, field="base_value"):

@@ -49,7 +49,7 @@ def test_player_has_every_position_that_he_plays(
 ):
     record = refresh_player(providers, position=position, positionEligibility=eligibility)
 
-    assert record["eligible_positions"] == expected_positions
+    assert record["eligible_positions"] == tuple(expected_positions)
 
 
 def test_every_injured_list_has_one_code(providers):

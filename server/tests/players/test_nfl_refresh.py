@@ -46,7 +46,7 @@ def test_player_has_his_injury_code_and_provider_ids(providers):
 def test_two_way_player_is_valued_at_his_offensive_position(providers):
     record = refresh_player(providers, position="DB", fantasy_positions=["DB", "WR"])
 
-    assert (record["position"], record["eligible_positions"]) == ("WR", ["WR", "DB"])
+    assert (record["position"], record["eligible_positions"]) == ("WR", ("WR", "DB"))
     assert record["base_value"] == 10_000
 
 
@@ -78,7 +78,7 @@ def test_adp_of_999_means_unranked(providers):
 def test_position_rank_counts_only_that_position(providers):
     refresh_player(providers, position="RB", fantasy_positions=["RB"])
 
-    record = get_catalog(Sport.NFL).records_by_id["nfl:3"]
+    record = get_catalog(Sport.NFL).build_record("nfl:3")
 
     assert (record["overall_rank"], record["position_rank"]) == (3, 2)
 

@@ -4,10 +4,15 @@ from sqlalchemy import select
 
 from faircatch.database import db
 from faircatch.players.models import ValueSnapshot
-from faircatch.players.trends import build_trends
+from faircatch.players.trends import build_history, build_trend
 from faircatch.valuation.types import Sport
 from tests.players.feeds import build_adp
 from tests.players.records import refresh_records
+
+
+def build_trends(values_by_day):
+    history = build_history(values_by_day)
+    return {asset_id: build_trend(history, asset_id) for values in history for asset_id in values}
 
 
 def test_day_without_a_snapshot_repeats_the_value_that_was_served():

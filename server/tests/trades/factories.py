@@ -73,5 +73,10 @@ def build_league_trade_body(
     )
 
 
+def build_lineup_impact_body(trade_body: dict[str, Any]) -> dict[str, Any]:
+    keys = ("playerId", "fromTeamKey", "toTeamKey")
+    return {"assets": [{key: asset[key] for key in keys} for asset in trade_body["assets"]]}
+
+
 def _sum_values(assets: list[dict[str, Any]], field_name: str, team_key: str) -> int:
     return sum(asset["valueAtEval"] for asset in assets if asset[field_name] == team_key)

@@ -29,7 +29,8 @@ Its pitch is a short, casual message to the other manager that argues from their
 
 TASK_BY_FACTS_TYPE = {
     BreakdownFacts: "Say who wins this trade, why, how it fits each roster, and what would even it "
-    "out. If fitByTeamId is empty, say that roster fit cannot be judged.",
+    "out. If fitByTeamId is empty, say that roster fit cannot be judged. Empty suggestions "
+    "do not mean that no change would make the trade fair.",
     AdvisorFacts: "Say whether the team should contend or rebuild, then give its strengths, its "
     "holes and its next moves. A redraft team has no next season to rebuild for.",
     IdeasFacts: "Present every idea in the given order, with its rank as the tag and with a pitch.",
