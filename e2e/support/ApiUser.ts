@@ -2,7 +2,18 @@ import { randomUUID } from 'node:crypto';
 
 import { type APIRequestContext, expect } from '@playwright/test';
 
-import type { League, TokenPair } from '../../src/store/api/types';
+import type {
+  Account,
+  Insights,
+  League,
+  LeagueSummary,
+  PlayerList,
+  SavedTrade,
+  TokenPair,
+} from '../../src/store/api/types';
+import type { Sport } from '../../src/valuation/types';
+import { buildSnapshot } from './buildSnapshot';
+import { findPlayer } from './players';
 import { API_URL, FAKE_PROVIDERS_URL } from './servers';
 
 export function createEmail(): string {
@@ -71,8 +82,41 @@ export class ApiUser {
         });
   }
 
+  /** The name of the team that rosters the NFL player named `playerName`. */
+  async findOwnerName(leagueId: string, playerName: string): Promise<string> {
+    const league: League = await this.send('GET', `/leagues/${leagueId}`);
+    const { id } = findPlayer(await this.getPlayers(), playerName);
+    return league.teams.find(team => team.playerIds.includes(id))!.name;
+  }
+
+  getAccount(): Promise<Account> {
+    return this.send('GET', '/account');
+  }
+
+  getInsights(league: League): Promise<Insights> {
+    return this.send('GET', `/leagues/${league.id}/insights`);
+  }
+
+  getPlayers(sport: Sport = 'NFL'): Promise<PlayerList> {
+    return this.send('GET', `/players?sport=${sport}`);
+  }
+
+  async listLeagues(): Promise<LeagueSummary[]> {
+    return (await this.send('GET', '/leagues')).leagues;
+  }
+
+  async listTrades(): Promise<SavedTrade[]> {
+    return (await this.send('GET', '/trades')).trades;
+  }
+
+  /** Saves an NFL trade in which each team gives `names[index]` to the next. */
+  async saveTrade(names: string[]): Promise<SavedTrade> {
+    const snapshot = buildSnapshot(await this.getPlayers(), names);
+    return this.send('POST', '/trades', snapshot);
+  }
+
   async subscribe(): Promise<void> {
-    const { billingAccountId } = await this.send('GET', '/account');
+    const { billingAccountId } = await this.getAccount();
     const proof = `fake:pro_monthly:${billingAccountId}:${Date.now()}`;
     await this.send('POST', '/billing/purchases', { store: 'apple', proof });
   }

@@ -27,21 +27,62 @@ export class Phone {
     return this.page.getByRole('textbox', { name, exact: true });
   }
 
+  getHeading(name: Name): Locator {
+    return this.page.getByRole('heading', { name, exact: true });
+  }
+
+  /** Matches a part of `name`, because an option's name includes its detail. */
+  getOption(name: Name): Locator {
+    return this.page.getByRole('radio', { name });
+  }
+
+  /** The pressable rows whose text contains `text`. */
+  getRow(text: Name): Locator {
+    return this.page.getByRole('button').filter({ hasText: text });
+  }
+
+  /** The builder's column of the side named `team`. */
+  getColumn(team: string): Locator {
+    return this.getByTestId('side-column').filter({
+      has: this.getButton(`Edit ${team}`),
+    });
+  }
+
+  /** The Verdict's card of what `team` gets. */
+  getTeamCard(team: string): Locator {
+    return this.getByTestId('team-card').filter({ hasText: `${team} gets` });
+  }
+
+  /** Locates the button that each result of Player Search has. */
+  getSearchResults(): Locator {
+    return this.getButton(/^Player card: /);
+  }
+
+  /** Every key and value that the app has stored, including the keychain. */
+  readStorage(): Promise<string> {
+    return this.page.evaluate(() => JSON.stringify(localStorage));
+  }
+
+  /** Waits until the app has stored `text`, which a restart or going offline needs. */
+  async waitForRecord(text: string): Promise<void> {
+    await expect
+      .poll(async () => (await this.readStorage()).includes(text), {
+        message: `A stored record contains "${text}".`,
+      })
+      .toBe(true);
+  }
+
   async tap(name: Name): Promise<void> {
     await this.getButton(name).last().click();
   }
 
   /** Taps the row whose text contains `text`. */
   async tapRow(text: Name): Promise<void> {
-    await this.page
-      .getByRole('button')
-      .filter({ hasText: text })
-      .first()
-      .click();
+    await this.getRow(text).first().click();
   }
 
   async choose(name: Name): Promise<void> {
-    await this.page.getByRole('radio', { name }).first().click();
+    await this.getOption(name).first().click();
   }
 
   async openTab(name: string): Promise<void> {
@@ -92,6 +133,8 @@ export class Phone {
   async addPlayer(team: string, name: string): Promise<void> {
     await this.tap(`Add players: ${team}`);
     await this.getField('Search players').fill(name);
+    // The list recycles its rows, so an earlier tap could hit another player.
+    await expect(this.getSearchResults()).toHaveCount(1);
     await this.tapRow(name);
   }
 
@@ -107,6 +150,51 @@ export class Phone {
     for (const name of secondTeamGives) {
       await this.addPlayer('Team 2', name);
     }
+  }
+
+  /** In the builder, chooses `option` in the format sheet. */
+  async chooseFormat(option: Name): Promise<void> {
+    await this.tap(/^Format: /);
+    await this.choose(option);
+    await this.tap('Done');
+    await this.waitForSheetToClose();
+  }
+
+  /** From Home, opens a trade in which each team gives `names[index]` to the next. */
+  async buildCircularTrade(names: string[]): Promise<void> {
+    await this.buildTrade([names[0]], [names[1]]);
+    for (let index = 2; index < names.length; index += 1) {
+      await this.tap('Add team');
+      await this.addPlayer(`Team ${index + 1}`, names[index]);
+    }
+    for (const [index, name] of names.entries()) {
+      await this.sendPlayer(name, `Team ${((index + 1) % names.length) + 1}`);
+    }
+  }
+
+  /** From Home, opens a league's Team Insights. */
+  async openLeague(name: string, tab = 'Rankings'): Promise<void> {
+    await this.tapRow(name);
+    await this.openTab(tab);
+  }
+
+  /** From Home, submits the import form. */
+  async submitImport(provider: string, reference: string): Promise<void> {
+    await this.tap('Import a league');
+    await this.choose(provider);
+    await this.getField(/^League ID/).fill(reference);
+    await this.tap(/^(Import league|Find my leagues)$/);
+  }
+
+  /** Swipes the row that contains `text`, and taps the Delete that appears. */
+  async swipeToDelete(text: string): Promise<void> {
+    const row = this.getRow(text);
+    await row.hover();
+    await this.swipeLeft(row);
+    await this.page
+      .getByRole('button', { name: /^Delete / })
+      .and(this.page.getByRole('button', { name: text }))
+      .click();
   }
 
   async sendPlayer(name: string, team: string): Promise<void> {
