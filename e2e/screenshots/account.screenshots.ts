@@ -69,11 +69,16 @@ test('Home and History with saved trades', async ({
   await phone.tapRow('Nabers');
   await capture('saved-verdict', FULL_LENGTH);
 
-  const [{ leagueProvider, createdAt, id, ...trade }] = (
-    await user.send('GET', '/trades')
-  ).trades;
+  const { trades: savedTrades } = await user.send('GET', '/trades');
+  const { sport, format, sides, assets, evaluation } = savedTrades[0];
   for (let count = trades.length; count < 500; count += 1) {
-    await user.send('POST', '/trades', trade);
+    await user.send('POST', '/trades', {
+      sport,
+      format,
+      sides,
+      assets,
+      evaluation,
+    });
   }
   await phone.launch();
   await phone.tap('See all: Recent trades');

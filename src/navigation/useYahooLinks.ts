@@ -5,9 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../components/Feedback/useToast';
 import { useServices } from '../runtime/RuntimeContext';
 import { useSetYahooGrant } from '../store/api/providersApi';
+import type { Schemas } from '../store/api/types';
 import type { RouteParameters } from './routes';
 
 const YAHOO_LINK = /^faircatch:\/\/yahoo\/?\?([^#]*)/;
+
+function parseGrant(query: string): Schemas['YahooGrant'] | null {
+  try {
+    const parameters = new URLSearchParams(query);
+    const code = parameters.get('code');
+    const state = parameters.get('state');
+    return code && state ? { code, state } : null;
+  } catch {
+    // React Native's URLSearchParams throws on a malformed percent escape.
+    return null;
+  }
+}
 
 /** Finishes Yahoo's sign-in when its deep link arrives, also at a cold start. */
 export function useYahooLinks(
@@ -25,21 +38,16 @@ export function useYahooLinks(
         if (query === undefined) {
           return;
         }
-        const parameters = new URLSearchParams(query);
-        const code = parameters.get('code');
-        const state = parameters.get('state');
-        if (!code || !state) {
+        const grant = parseGrant(query);
+        if (!grant) {
           toast.showProblem(t('yahoo.notConnected'));
           return;
         }
-        setYahooGrant(
-          { code, state },
-          {
-            onSuccess: () =>
-              navigation.navigate('LeagueImport', { provider: 'yahoo' }),
-            onError: toast.showError,
-          },
-        );
+        setYahooGrant(grant, {
+          onSuccess: () =>
+            navigation.navigate('LeagueImport', { provider: 'yahoo' }),
+          onError: toast.showError,
+        });
       }),
     [subscribeToLinks, setYahooGrant, navigation, toast, t],
   );

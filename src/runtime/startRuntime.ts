@@ -5,6 +5,7 @@ import {
 } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+import { t } from '../i18n';
 import { reportError } from '../services/reportError';
 import type { Services } from '../services/types';
 import { persistBuilder, readBuilder } from '../storage/builderRecord';
@@ -17,6 +18,7 @@ import { createQueryClient } from '../store/api/queryClient';
 import { queryKeys } from '../store/api/queryKeys';
 import { Session } from '../store/api/Session';
 import { leagueDraftsDiscarded } from '../store/slices/builderSlice';
+import { toastShown } from '../store/slices/toastSlice';
 
 /** The objects that live as long as the app does. */
 export interface Runtime {
@@ -34,22 +36,35 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   const onError = (error: unknown) => reportError(crashReporter, error);
   const session = new Session(services.tokenStorage, onError);
   const records = new RecordStore(services.keyValueStorage, onError);
-  const api = new ApiClient(apiUrl, session);
   const queryClient = createQueryClient();
 
-  const [builderState] = await Promise.all([
+  const [builderState, isKeychainReadable] = await Promise.all([
     readBuilder(records),
     session.restore(),
     restoreQueries(queryClient, records),
   ]);
   const store = createStore(builderState);
+  const api = new ApiClient(apiUrl, session, () =>
+    store.dispatch(
+      toastShown({ kind: 'error', message: t('errors.unauthorized') }),
+    ),
+  );
 
-  function clearUserData(): void {
+  function unloadUserData(): void {
     queryClient.removeQueries({ queryKey: queryKeys.user });
-    records.removeWhere(key => key.startsWith(`${queryKeys.user[0]}/`));
     store.dispatch(leagueDraftsDiscarded());
   }
 
+  function deleteUserData(): void {
+    unloadUserData();
+    records.removeWhere(key => key.startsWith(`${queryKeys.user[0]}/`));
+  }
+
+  // An unreadable keychain may be readable at the next launch, so its user's
+  // records stay on the phone until someone signs in.
+  if (!isKeychainReadable) {
+    unloadUserData();
+  }
   onlineManager.setEventListener(networkStatus.subscribe);
   const appStateSubscription = AppState.addEventListener('change', state =>
     focusManager.setFocused(state === 'active'),
@@ -58,12 +73,13 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     () => appStateSubscription.remove(),
     persistQueries(queryClient, records),
     persistBuilder(store, records),
-    session.subscribe(clearUserData),
+    session.subscribe(deleteUserData),
     connectLiveUpdates({ apiUrl, api, session, queryClient }),
+    () => queryClient.clear(),
   ];
   // The app may have been terminated in the middle of a sign-out.
-  if (!session.tokens) {
-    clearUserData();
+  if (isKeychainReadable && !session.tokens) {
+    deleteUserData();
   }
 
   const stop = () => stopFunctions.forEach(stopFunction => stopFunction());

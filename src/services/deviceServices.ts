@@ -14,6 +14,7 @@ import { getCountry } from 'react-native-localize';
 import { API_URL } from '../config';
 import NativeStoreBilling from '../specs/NativeStoreBilling';
 import { createStoreBilling } from './billing/storeBilling';
+import { redactError } from './reportError';
 import { requireHttps } from './requireHttps';
 import type { CrashReporter, Services, TokenStorage } from './types';
 
@@ -38,6 +39,11 @@ const tokenStorage: TokenStorage = {
 // A build without Firebase configuration files has no Firebase app. Getting the
 // instance also installs its handler for uncaught JavaScript errors.
 const crashlytics = getApps().length > 0 ? getCrashlytics() : null;
+
+const handleUncaughtError = ErrorUtils.getGlobalHandler();
+ErrorUtils.setGlobalHandler((error, isFatal) =>
+  handleUncaughtError(redactError(error), isFatal),
+);
 
 const crashReporter: CrashReporter = {
   recordError(error) {

@@ -9,11 +9,15 @@ function redactSecrets(text: string): string {
     .replace(EMAIL_ADDRESS, '[email]');
 }
 
-/** Reports a copy of `error` without e-mail addresses, tokens or properties. */
-export function reportError(reporter: CrashReporter, error: unknown): void {
+/** Copies `error` without e-mail addresses, tokens or its other properties. */
+export function redactError(error: unknown): Error {
   const source = error instanceof Error ? error : new Error(String(error));
-  const report = new Error(redactSecrets(source.message));
-  report.name = source.name;
-  report.stack = source.stack?.replace(source.message, report.message);
-  reporter.recordError(report);
+  const copy = new Error(redactSecrets(source.message));
+  copy.name = source.name;
+  copy.stack = source.stack && redactSecrets(source.stack);
+  return copy;
+}
+
+export function reportError(reporter: CrashReporter, error: unknown): void {
+  reporter.recordError(redactError(error));
 }

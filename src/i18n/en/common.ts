@@ -73,7 +73,7 @@ export const errors = {
   store_unavailable:
     'We couldn’t reach the store to confirm your purchase. Tap Restore in a minute.',
   asset_not_on_team: 'A player in this trade is no longer on that team.',
-  plans_unavailable: 'The store’s prices didn’t load. Try again.',
+  store_unreachable: 'Can’t reach the store. Try again.',
   team_not_chosen: 'Choose your team in League settings first.',
   pro_required: 'This report needs Fair Catch Pro.',
   ai_limit_reached: 'Limit reached, resets on {{date}}.',

@@ -1,11 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../../components/Feedback/useToast';
+import FieldError from '../../components/Input/FieldError';
 import OptionRow from '../../components/Input/OptionRow';
 import AppText from '../../components/Text/AppText';
 import FormatControls from '../../components/Trade/FormatControls';
 import FormatPill from '../../components/Trade/FormatPill';
-import { describeFormat } from '../../i18n/formatText';
+import { describeError, describeFormat } from '../../i18n/formatText';
 import { useAppDispatch } from '../../store';
 import { useLeagues, useLoadLeague } from '../../store/api/leaguesApi';
 import { draftOpened, formatChanged } from '../../store/slices/builderSlice';
@@ -20,7 +21,7 @@ interface BuilderFormatProps {
 export default function BuilderFormat({ draft }: BuilderFormatProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const toast = useToast();
+  const [loadError, setLoadError] = useState<string | null>(null);
   const loadLeague = useLoadLeague();
   const { sport, format, league } = draft.market;
   const leagues = (useLeagues().data ?? []).filter(
@@ -28,6 +29,7 @@ export default function BuilderFormat({ draft }: BuilderFormatProps) {
   );
 
   async function switchLeague(leagueId: string | null): Promise<void> {
+    setLoadError(null);
     if (leagueId !== (league?.id ?? null)) {
       const newDraft = leagueId
         ? createLeagueDraft(await loadLeague(leagueId))
@@ -54,6 +56,7 @@ export default function BuilderFormat({ draft }: BuilderFormatProps) {
               ? t('builder.leagueSwitchHint')
               : t('builder.league')}
           </AppText>
+          <FieldError message={loadError} />
           <OptionRow
             label={t('builder.noLeague')}
             isSelected={!league}
@@ -65,7 +68,11 @@ export default function BuilderFormat({ draft }: BuilderFormatProps) {
               label={summary.name}
               detail={describeFormat(sport, summary)}
               isSelected={summary.id === league?.id}
-              onPress={() => switchLeague(summary.id).catch(toast.showError)}
+              onPress={() =>
+                switchLeague(summary.id).catch(error =>
+                  setLoadError(describeError(error)),
+                )
+              }
             />
           ))}
         </>

@@ -12,7 +12,11 @@ export class ApiClient {
   private readonly http: AxiosInstance;
   private pendingRefresh: Promise<void> | null = null;
 
-  constructor(baseURL: string, private readonly session: Session) {
+  constructor(
+    baseURL: string,
+    private readonly session: Session,
+    private readonly onSessionRejected: () => void = () => {},
+  ) {
     this.http = axios.create({
       baseURL,
       timeout: REQUEST_TIMEOUT_MS,
@@ -31,6 +35,11 @@ export class ApiClient {
 
   get<T>(url: string, params?: object): Promise<T> {
     return this.request({ method: 'GET', url, params });
+  }
+
+  /** Sends no token, so that signing in or out does not affect the request. */
+  getPublic<T>(url: string, params: object): Promise<T> {
+    return this.send({ method: 'GET', url, params }, undefined);
   }
 
   post<T>(url: string, data?: object): Promise<T> {
@@ -63,20 +72,35 @@ export class ApiClient {
 
   private async request<T>(config: AxiosRequestConfig): Promise<T> {
     const { tokens } = this.session;
-    try {
-      return await this.send<T>(config, tokens?.accessToken);
-    } catch (error) {
-      if (!tokens || !hasErrorCode(error, 'unauthorized')) {
-        throw error;
-      }
-      if (this.session.tokens === tokens) {
-        await this.refreshTokens();
-      }
-      if (this.session.getUserId() !== tokens.userId) {
-        throw error;
-      }
-      return this.send(config, this.session.tokens?.accessToken);
+    if (!tokens) {
+      return this.send(config, undefined);
     }
+    const data = await this.send<T>(config, tokens.accessToken).catch(
+      async error => {
+        if (!hasErrorCode(error, 'unauthorized')) {
+          throw error;
+        }
+        if (this.session.tokens === tokens) {
+          await this.refreshTokens();
+        }
+        return this.send<T>(
+          config,
+          this.requireUser(tokens.userId).accessToken,
+        );
+      },
+    );
+    // A response that arrives after its user signed out must not be stored.
+    this.requireUser(tokens.userId);
+    return data;
+  }
+
+  /** Returns the current tokens, unless they are no longer those of `userId`. */
+  private requireUser(userId: string): TokenPair {
+    const { tokens } = this.session;
+    if (tokens?.userId !== userId) {
+      throw new ApiError('unauthorized');
+    }
+    return tokens;
   }
 
   private async rotateTokens(): Promise<void> {
@@ -91,8 +115,12 @@ export class ApiClient {
       hasErrorCode(error, 'unauthorized') ? null : Promise.reject(error),
     );
     // A sign-out while the request was in flight must stay in effect.
-    if (this.session.tokens === tokens) {
-      await this.session.setTokens(newTokens);
+    if (this.session.tokens !== tokens) {
+      return;
+    }
+    await this.session.setTokens(newTokens);
+    if (!newTokens) {
+      this.onSessionRejected();
     }
   }
 

@@ -27,12 +27,15 @@ export class Session {
     return () => this.listeners.delete(listener);
   };
 
-  async restore(): Promise<void> {
+  /** Resolves to false when the keychain could not be read. */
+  async restore(): Promise<boolean> {
     try {
       const json = await this.storage.load();
       this.tokens = json ? tokenPairSchema.parse(JSON.parse(json)) : null;
+      return true;
     } catch (error) {
       this.onError(error);
+      return false;
     }
   }
 

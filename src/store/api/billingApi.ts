@@ -21,6 +21,10 @@ import type { Account } from './types';
 
 export type BillingOutcome = PurchaseResult['status'] | 'nothing_to_restore';
 
+function throwStoreError(): never {
+  throw new ApiError('store_unreachable');
+}
+
 /** The server grants the plan. Only then is the store told to finish. */
 async function submitPurchase(
   { api, queryClient, services }: Runtime,
@@ -35,10 +39,7 @@ export function useStorePlans(): UseQueryResult<StorePlan[]> {
   const { billing } = useRuntime().services;
   return useQuery({
     queryKey: queryKeys.storePlans,
-    queryFn: () =>
-      billing.getPlans().catch(() => {
-        throw new ApiError('plans_unavailable');
-      }),
+    queryFn: () => billing.getPlans().catch(throwStoreError),
   });
 }
 
@@ -78,10 +79,7 @@ export function useRestore(): UseMutationResult<BillingOutcome, Error, void> {
     async mutationFn() {
       const purchases = await runtime.services.billing
         .restore()
-        .catch(() => null);
-      if (!purchases) {
-        return 'offline';
-      }
+        .catch(throwStoreError);
       await Promise.all(purchases.map(item => submitPurchase(runtime, item)));
       return purchases.length > 0 ? 'success' : 'nothing_to_restore';
     },

@@ -11,7 +11,7 @@ export function usePlayers(sport: Sport): UseQueryResult<PlayerList> {
   const { api } = useRuntime();
   return useQuery({
     queryKey: queryKeys.players(sport),
-    queryFn: () => api.get<PlayerList>('/players', { sport }),
+    queryFn: () => api.getPublic<PlayerList>('/players', { sport }),
     staleTime: STALE_TIME_MS,
   });
 }

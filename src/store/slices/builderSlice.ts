@@ -66,6 +66,7 @@ const builderSlice = createSlice({
     },
     leagueDetached: editDraft<void>(draft => {
       draft.leagueId = null;
+      draft.sides = draft.sides.map(side => ({ ...side, label: null }));
     }),
     assetsCleared: editDraft<void>(draft => {
       draft.assets = [];
