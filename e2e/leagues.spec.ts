@@ -242,3 +242,47 @@ test('the draft of a deleted league continues without it, also offline', async (
   await phone.tap('Continue trade');
   await expect(phone.getButton('Evaluate')).toBeEnabled();
 });
+
+test('a pick keeps its value after its league is deleted', async ({
+  phone,
+  user,
+}) => {
+  const league = await user.importLeague(SAMPLE_LEAGUES.sundaySyndicate);
+  const [otherPlayer] = listRoster(await user.getPlayers(), league, 1);
+  await phone.launch(user.tokens);
+  await phone.openLeague(league.name);
+  await phone.tap('Build a trade');
+  await phone.addPlayer(league.teams[1].name, otherPlayer.name);
+  await phone.tap('Add players: Gridiron Gang');
+  await phone.choose('Picks');
+  await expect(phone.getButton(/^Player card: \D/)).toHaveCount(0);
+  await phone.tapRow('1st');
+  await phone.tap('Evaluate');
+  await phone.tap('Save');
+  await expect(phone.getButton('Saved')).toBeVisible();
+  const [{ assets }] = await user.listTrades();
+  const pick = assets.find(asset => asset.position === 'PICK')!;
+  await user.send('DELETE', `/leagues/${league.id}`);
+  await phone.launch();
+  await expect(phone.getButton(/^Import a league/)).toBeVisible();
+
+  await phone.tapRow('Today');
+  await phone.tap('Edit');
+  await expect(phone.getColumn('Gridiron Gang')).toContainText(
+    `gives ${formatNumber(pick.valueAtEval)}`,
+  );
+});
+
+test('Team Insights closes a league that another phone deletes', async ({
+  phone,
+  user,
+}) => {
+  const league = await user.importLeague(SAMPLE_LEAGUES.redraft);
+  await phone.launch(user.tokens);
+  await phone.openLeague(league.name);
+  await expect(phone.getByTestId('power-rankings')).toBeVisible();
+  await user.send('DELETE', `/leagues/${league.id}`);
+
+  await expect(phone.getByTestId('power-rankings')).toBeHidden();
+  await expect(phone.getButton('Build a trade')).toBeHidden();
+});

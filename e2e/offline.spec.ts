@@ -131,3 +131,16 @@ test('an AI button says that the phone is offline', async ({ phone, user }) => {
 
   await expect(phone.getText(OFFLINE_MESSAGE)).toBeVisible();
 });
+
+test('a league that was never opened is readable offline', async ({
+  phone,
+  user,
+}) => {
+  const league = await user.importLeague(SAMPLE_LEAGUES.redraft);
+  await phone.launch(user.tokens);
+  await phone.waitForRecord(`insights/${league.id}`);
+  await phone.setOffline(true);
+  await phone.openLeague(league.name);
+
+  await expect(phone.getByTestId('power-rankings')).toBeVisible();
+});
