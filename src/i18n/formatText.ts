@@ -30,7 +30,7 @@ export function describePpr(ppr: number): string {
 export function describeFormat(sport: Sport, format: LeagueFormat): string {
   const leagueType = t(`format.${format.leagueType}`);
   if (sport === 'MLB') {
-    return leagueType;
+    return joinDetails(leagueType, sport);
   }
   return joinDetails(
     leagueType,

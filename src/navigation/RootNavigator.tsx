@@ -32,6 +32,7 @@ import SavedTradeScreen from '../screens/Verdict/SavedTradeScreen';
 import VerdictScreen from '../screens/Verdict/VerdictScreen';
 import { colors } from '../theme/tokens';
 import type { RouteParameters } from './routes';
+import { useDeletedLeagues } from './useDeletedLeagues';
 import { useYahooLinks } from './useYahooLinks';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
@@ -47,6 +48,7 @@ export default function RootNavigator() {
   const animation = useReducedMotion() ? 'fade' : 'default';
 
   useYahooLinks(navigationRef);
+  useDeletedLeagues(navigationRef);
   // The screens in the stack may show the data of the user who signed out.
   useEffect(
     () =>

@@ -104,7 +104,7 @@ export function createShareText(
     return t('verdict.shareLine', { team: label, assets: formatList(assets) });
   });
   const footer = t('verdict.shareFooter', {
-    format: `${trade.sport} ${describeFormat(trade.sport, trade.format)}`,
+    format: describeFormat(trade.sport, trade.format),
     date: formatFullDate(date),
   });
   return [

@@ -1,11 +1,14 @@
 import { t } from '../i18n';
 import { findTeam, getTeamAssetIds, type Market } from '../market/market';
+import { isPick } from '../valuation/positions';
 import type { RankedAsset } from '../valuation/rankAssets';
 import { findTradeProblem, type TradeProblem } from '../valuation/tradeProblem';
 import type { Player, Trade } from '../valuation/types';
 import { type Draft, type DraftAsset, getSourceId } from './draft';
 
 export interface ResolvedAsset extends DraftAsset, RankedAsset {
+  /** Differs from `playerId` for a pick that is valued as a generic one. */
+  marketId: string;
   /** The giving team's roster no longer holds this asset. */
   hasMoved: boolean;
 }
@@ -34,6 +37,17 @@ export function getSideLabel(
   return sides.find(side => side.teamKey === teamKey)?.label ?? '';
 }
 
+/** A pick whose league no longer lists it is valued as the generic pick of its name. */
+export function findMarketAsset(
+  market: Market,
+  asset: Pick<DraftAsset, 'playerId' | 'name' | 'position'>,
+): RankedAsset | undefined {
+  const listedAsset = market.assetsById.get(getSourceId(asset.playerId));
+  return listedAsset || !isPick(asset)
+    ? listedAsset
+    : market.rankedAssets.find(({ player }) => player.name === asset.name);
+}
+
 export function resolveDraft(draft: Draft, market: Market): ResolvedDraft {
   const { league, format } = market;
   const assets = draft.assets.map(asset => resolveAsset(asset, market));
@@ -58,13 +72,13 @@ export function resolveDraft(draft: Draft, market: Market): ResolvedDraft {
 function resolveAsset(asset: DraftAsset, market: Market): ResolvedAsset {
   const { league } = market;
   const ranked =
-    market.assetsById.get(getSourceId(asset.playerId)) ??
-    createUnlistedAsset(asset, market);
+    findMarketAsset(market, asset) ?? createUnlistedAsset(asset, market);
   const team = league && findTeam(league, asset.fromTeamKey);
   return {
     ...asset,
     ...ranked,
     player: { ...ranked.player, id: asset.playerId },
+    marketId: ranked.player.id,
     hasMoved:
       league !== null &&
       !(team && getTeamAssetIds(team).includes(asset.playerId)),

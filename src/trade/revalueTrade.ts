@@ -2,7 +2,7 @@ import type { Market } from '../market/market';
 import type { TradeSnapshot } from '../store/api/types';
 import { evaluateTrade } from '../valuation/evaluateTrade';
 import type { Asset, Evaluation } from '../valuation/types';
-import { getSourceId } from './draft';
+import { findMarketAsset } from './resolveDraft';
 
 export interface Revaluation {
   evaluation: Evaluation;
@@ -15,9 +15,6 @@ export function revalueTrade(
   trade: TradeSnapshot,
   market: Market,
 ): Revaluation {
-  const findPlayer = (playerId: string) =>
-    market.assetsById.get(getSourceId(playerId))?.player;
-
   const assets = trade.assets.map(asset => {
     // Without a position or an age, no multiplier changes the saved value.
     const savedAsset: Omit<Asset, 'id'> = {
@@ -29,14 +26,14 @@ export function revalueTrade(
       dynastyValue: null,
       rosValue: null,
     };
-    const player = findPlayer(asset.playerId) ?? savedAsset;
+    const player = findMarketAsset(market, asset)?.player ?? savedAsset;
     return { ...asset, player: { ...player, id: asset.playerId } };
   });
   const teamKeys = trade.sides.map(side => side.teamKey);
   return {
     evaluation: evaluateTrade({ format: trade.format, teamKeys, assets }),
     unlistedNames: trade.assets
-      .filter(asset => !findPlayer(asset.playerId))
+      .filter(asset => !findMarketAsset(market, asset))
       .map(asset => asset.name),
   };
 }

@@ -26,7 +26,7 @@ export default function SegmentedControl<T extends string | number>({
   const isTabs = variant === 'tabs';
   const frameClass = isTabs
     ? ''
-    : 'rounded-full border border-control bg-page/40';
+    : 'rounded-3xl border border-control bg-page/40';
   const shapeClass = isTabs ? 'rounded-xl' : 'rounded-full';
   // Equal widths would cut off the longest of many labels.
   const widthClass = options.length > 2 ? 'flex-auto' : 'flex-1';
@@ -34,7 +34,7 @@ export default function SegmentedControl<T extends string | number>({
     <View
       role={isTabs ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      className={`flex-row ${frameClass}`}
+      className={`flex-row flex-wrap ${frameClass}`}
     >
       {options.map(option => {
         const isSelected = option.value === value;
@@ -45,10 +45,10 @@ export default function SegmentedControl<T extends string | number>({
             aria-selected={isTabs ? isSelected : undefined}
             aria-checked={isTabs ? undefined : isSelected}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 p-[3px] active:opacity-70 ${widthClass}`}
+            className={`min-h-11 min-w-11 p-[3px] active:opacity-70 ${widthClass}`}
           >
             <View
-              className={`grow items-center justify-center px-2 ${shapeClass} ${
+              className={`grow items-center justify-center px-1.5 ${shapeClass} ${
                 isSelected ? 'bg-gold' : 'bg-transparent'
               }`}
             >

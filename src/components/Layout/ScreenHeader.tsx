@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import IconButton from '../Button/IconButton';
 import AppText from '../Text/AppText';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 interface ScreenHeaderProps {
   title?: string;
@@ -23,6 +24,7 @@ export default function ScreenHeader({
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   return (
     <View className="flex-row items-center gap-3 px-5 pb-3 pt-2.5">
       <IconButton
@@ -32,12 +34,16 @@ export default function ScreenHeader({
       />
       <View className="flex-1">
         {title ? (
-          <AppText role="heading" variant="title" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant={isNarrow ? 'heading' : 'title'}
+            numberOfLines={1}
+          >
             {title}
           </AppText>
         ) : null}
         {subtitle ? (
-          <AppText variant="caption" tone="secondary" numberOfLines={1}>
+          <AppText variant="caption" tone="secondary" numberOfLines={2}>
             {subtitle}
           </AppText>
         ) : null}

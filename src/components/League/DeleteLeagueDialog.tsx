@@ -9,13 +9,11 @@ import type { Disclosure } from '../Layout/useDisclosure';
 interface DeleteLeagueDialogProps {
   league: LeagueSummary;
   disclosure: Disclosure;
-  onDeleted?: () => void;
 }
 
 export default function DeleteLeagueDialog({
   league,
   disclosure,
-  onDeleted,
 }: DeleteLeagueDialogProps) {
   const { t } = useTranslation();
   const toast = useToast();
@@ -27,10 +25,10 @@ export default function DeleteLeagueDialog({
       body={t('leagues.deleteBody')}
       confirmLabel={t('leagues.delete')}
       onConfirm={() =>
-        deleteLeague(league.id).then(() => {
-          toast.showSuccess(t('leagues.deleted'));
-          onDeleted?.();
-        }, toast.showError)
+        deleteLeague(league.id).then(
+          () => toast.showSuccess(t('leagues.deleted')),
+          toast.showError,
+        )
       }
     />
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { getAssets, type LeagueMarket } from '../../market/market';
+import { findOwner, getAssets, type LeagueMarket } from '../../market/market';
 import type { Schemas } from '../../store/api/types';
 import { createDraftAsset, createLeagueDraft } from '../../trade/draft';
 import { useOpenInBuilder } from '../../trade/useOpenInBuilder';
@@ -33,20 +33,27 @@ export default function TradeProposal({
     {
       title: t('ideas.give'),
       teamKey: league.myTeamId ?? '',
-      assets: getAssets(market, give),
+      assetIds: give,
     },
     {
       title: t('ideas.get'),
       teamKey: partnerTeamId,
-      assets: getAssets(market, get),
+      assetIds: get,
     },
   ];
+
+  // A stored report or an offline copy can be older than the rosters.
+  const isPossible = columns.every(({ teamKey, assetIds }) =>
+    assetIds.every(assetId => findOwner(league, assetId)?.id === teamKey),
+  );
 
   function openProposal(): void {
     openInBuilder(league.sport, {
       ...createLeagueDraft(league, partnerTeamId),
-      assets: columns.flatMap(({ teamKey, assets }) =>
-        assets.map(({ player }) => createDraftAsset(player, teamKey)),
+      assets: columns.flatMap(({ teamKey, assetIds }) =>
+        getAssets(market, assetIds).map(({ player }) =>
+          createDraftAsset(player, teamKey),
+        ),
       ),
     });
   }
@@ -54,12 +61,12 @@ export default function TradeProposal({
   return (
     <>
       <View className="flex-row gap-2 rounded-2xl bg-row px-3 pb-1.5 pt-3">
-        {columns.map(({ title, assets }) => (
+        {columns.map(({ title, assetIds }) => (
           <View key={title} className="flex-1">
             <AppText variant="overline" tone="secondary">
               {title}
             </AppText>
-            {assets.map(asset => (
+            {getAssets(market, assetIds).map(asset => (
               <Pressable
                 key={asset.player.id}
                 role="button"
@@ -77,13 +84,19 @@ export default function TradeProposal({
         ))}
       </View>
       {children}
-      <Button
-        label={t('ideas.open')}
-        icon={ArrowRight}
-        variant="violet"
-        isCompact
-        onPress={openProposal}
-      />
+      {isPossible ? (
+        <Button
+          label={t('ideas.open')}
+          icon={ArrowRight}
+          variant="violet"
+          isCompact
+          onPress={openProposal}
+        />
+      ) : (
+        <AppText variant="caption" tone="gold">
+          {t('ideas.outdated')}
+        </AppText>
+      )}
     </>
   );
 }

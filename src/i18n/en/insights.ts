@@ -98,6 +98,7 @@ export const ideas = {
   equalValue: 'They get back as much value as they give.',
   hasDepth: 'They have depth to spare at {{position}}.',
   open: 'Open in builder',
+  outdated: 'Rosters have changed, so this trade is no longer possible.',
 } as const;
 
 export const lineupImpact = {

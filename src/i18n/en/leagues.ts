@@ -47,6 +47,7 @@ export const leagueImport = {
     fleaflicker: 'The ID is the number after /leagues/ in your league’s link.',
   },
   required: 'Paste your league’s ID or link.',
+  unknownUser: 'League not found. No Sleeper user has that name.',
   submit: 'Import league',
   findLeagues: 'Find my leagues',
   chooseLeague: 'Choose a league',

@@ -91,8 +91,10 @@ export const playerCard = {
   missingTitle: 'No longer listed',
   missingHint: 'This player or pick isn’t in today’s values.',
   addToTrade: 'Add to trade',
+  removeFromTrade: 'Remove from trade',
   chooseGiver: 'Who gives {{name}}?',
-  notRostered: '{{name}} isn’t on a roster in {{league}}.',
+  notRostered:
+    'Your open trade is in {{league}}, where no team has {{name}}. Start a new trade from Home.',
   tooManyTeams: 'This trade already has {{count}} teams.',
 } as const;
 

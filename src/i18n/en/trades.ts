@@ -57,6 +57,8 @@ export const verdict = {
   gave: 'Gives {{value}}',
   from: 'from {{team}}',
   why: 'Why',
+  moved_one: '{{names}} is no longer on that team.',
+  moved_other: '{{names}} are no longer on those teams.',
   scaleMark: '{{percent}}%',
   edit: 'Edit',
   share: 'Share',

@@ -40,7 +40,12 @@ export default function AssetTile({ draft, asset }: AssetTileProps) {
     <View className={`rounded-2xl border bg-row ${borderClass}`}>
       <Pressable
         role="button"
-        onPress={() => openPlayerCard(asset)}
+        onPress={() =>
+          openPlayerCard({
+            ...asset,
+            player: { ...player, id: asset.marketId },
+          })
+        }
         className="gap-1.5 p-2 active:opacity-60"
       >
         <View className="flex-row items-center gap-1.5 pr-5">

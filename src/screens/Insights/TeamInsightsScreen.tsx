@@ -81,7 +81,7 @@ export default function TeamInsightsScreen({
         />
       </View>
       <ScrollContent key={tabName} onRefresh={refresh ?? query.refetch}>
-        {marketQuery.data && <LeagueBanners market={marketQuery.data} />}
+        {query.data && <LeagueBanners market={query.data[0]} />}
         <QueryContent query={query} skeleton="cards" isInline>
           {([market, insights]) =>
             insights.status === 'empty_rosters' ||

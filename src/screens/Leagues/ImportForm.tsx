@@ -14,6 +14,7 @@ import AppText from '../../components/Text/AppText';
 import { t as translate } from '../../i18n';
 import { describeError } from '../../i18n/formatText';
 import { useAppSelector } from '../../store';
+import { hasErrorCode } from '../../store/api/ApiError';
 import { useImportLeague } from '../../store/api/leaguesApi';
 import { useFindSleeperLeagues } from '../../store/api/providersApi';
 import { selectSport } from '../../store/slices/builderSlice';
@@ -47,6 +48,9 @@ export default function ImportForm({ provider }: ImportFormProps) {
   const isUsername = isSleeper && USERNAME.test(typedText);
   const request = isUsername ? findLeagues : importLeague;
 
+  const isUnknownUser =
+    isUsername && hasErrorCode(request.error, 'league_not_found');
+
   const submit = handleSubmit(({ reference }) =>
     isUsername
       ? findLeagues.mutate(reference)
@@ -65,7 +69,11 @@ export default function ImportForm({ provider }: ImportFormProps) {
           name="reference"
           label={t(`leagueImport.labels.${provider}`)}
           placeholder={t(`leagueImport.placeholders.${provider}`)}
-          error={request.error && describeError(request.error)}
+          error={
+            isUnknownUser
+              ? t('leagueImport.unknownUser')
+              : request.error && describeError(request.error)
+          }
           icon={Link}
           autoCapitalize="none"
           maxLength={MAX_REFERENCE_LENGTH}

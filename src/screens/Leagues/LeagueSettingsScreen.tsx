@@ -105,11 +105,7 @@ function Settings({ league }: { league: League }) {
         onPress={deleteDialog.open}
       />
       <YahooAttribution provider={league.provider} />
-      <DeleteLeagueDialog
-        league={league}
-        disclosure={deleteDialog}
-        onDeleted={() => navigation.popToTop()}
-      />
+      <DeleteLeagueDialog league={league} disclosure={deleteDialog} />
     </ScrollContent>
   );
 }

@@ -9,7 +9,7 @@ import { useAppSelector } from '../../store';
 import { useLeague } from '../../store/api/leaguesApi';
 import { selectDrafts } from '../../store/slices/builderSlice';
 import { addFromOwner, addToSide } from '../../trade/addToDraft';
-import { createEmptyDraft } from '../../trade/draft';
+import { createEmptyDraft, findAdditionProblem } from '../../trade/draft';
 import { resolveDraft } from '../../trade/resolveDraft';
 import { useApplyAddition } from '../../trade/useApplyAddition';
 import type { Player } from '../../valuation/types';
@@ -49,6 +49,20 @@ export default function AddToTradeButton({
     }
   }
 
+  const isInTrade =
+    (!market.league || market.league.id === draft.leagueId) &&
+    findAdditionProblem(draft, { ...player, playerId: player.id }) ===
+      'duplicate';
+  if (isInTrade) {
+    const assets = draft.assets.filter(asset => asset.playerId !== player.id);
+    return (
+      <Button
+        label={t('playerCard.removeFromTrade')}
+        variant="secondary"
+        onPress={() => applyAddition({ draft: { ...draft, assets } })}
+      />
+    );
+  }
   return (
     <>
       <Button

@@ -12,7 +12,6 @@ import StaleValuesBanner from '../../components/Player/StaleValuesBanner';
 import { describeFormat } from '../../i18n/formatText';
 import { useMarket } from '../../market/useMarket';
 import type { ScreenProps } from '../../navigation/routes';
-import { getSourceId } from '../../trade/draft';
 import { isPick } from '../../valuation/positions';
 import AddToTradeButton from './AddToTradeButton';
 import PlayerHero from './PlayerHero';
@@ -23,7 +22,7 @@ export default function PlayerCardScreen({ route }: ScreenProps<'PlayerCard'>) {
   const { t } = useTranslation();
   const { playerId, scope, teamKey } = route.params;
   const query = useMarket(scope);
-  const asset = query.data?.assetsById.get(getSourceId(playerId));
+  const asset = query.data?.assetsById.get(playerId);
   const isDraftPick = asset && isPick(asset.player);
 
   return (

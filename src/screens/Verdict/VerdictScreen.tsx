@@ -1,7 +1,9 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import Banner from '../../components/Feedback/Banner';
 import EmptyState from '../../components/Feedback/EmptyState';
 import QueryContent from '../../components/Feedback/QueryContent';
 import Screen from '../../components/Layout/Screen';
@@ -10,7 +12,7 @@ import ScrollContent from '../../components/Layout/ScrollContent';
 import YahooAttribution from '../../components/League/YahooAttribution';
 import StaleValuesBanner from '../../components/Player/StaleValuesBanner';
 import EvenItOutCard from '../../components/Trade/EvenItOutCard';
-import { describeFormat } from '../../i18n/formatText';
+import { describeFormat, formatList } from '../../i18n/formatText';
 import type { ScreenProps } from '../../navigation/routes';
 import type { TradeSnapshot } from '../../store/api/types';
 import { createSnapshot } from '../../trade/createSnapshot';
@@ -67,16 +69,30 @@ interface VerdictContentProps {
 }
 
 function VerdictContent({ draft, trade }: VerdictContentProps) {
+  const { t } = useTranslation();
   const { market } = draft;
+  const movedNames = draft.assets
+    .filter(asset => asset.hasMoved)
+    .map(asset => asset.name);
   const changes = useBalancingChanges(draft);
   return (
     <>
       <ScrollContent>
         <StaleValuesBanner updatedAt={market.updatedAt} />
+        {movedNames.length > 0 && (
+          <Banner
+            icon={CircleAlert}
+            tone="negative"
+            message={t('verdict.moved', {
+              count: movedNames.length,
+              names: formatList(movedNames),
+            })}
+          />
+        )}
         <VerdictHero outcome={trade} />
         <TeamCards trade={trade} />
         <ReasonsCard reasons={trade.evaluation.reasons} />
-        {market.league && (
+        {market.league && movedNames.length === 0 && (
           <LineupImpactCard
             leagueId={market.league.id}
             trade={trade}

@@ -1,17 +1,28 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type FetchQueryOptions,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { useRuntime } from '../../runtime/RuntimeContext';
+import type { ApiClient } from './ApiClient';
 import { queryKeys } from './queryKeys';
 import type { Insights, Schemas, TradeSnapshot } from './types';
 
 export type IdeaDirection = 'outgoing' | 'incoming';
 
-export function useInsights(leagueId: string): UseQueryResult<Insights> {
-  const { api } = useRuntime();
-  return useQuery({
+export function getInsightsQuery(
+  api: ApiClient,
+  leagueId: string,
+): FetchQueryOptions<Insights> {
+  return {
     queryKey: queryKeys.insights(leagueId),
     queryFn: () => api.get<Insights>(`/leagues/${leagueId}/insights`),
-  });
+  };
+}
+
+export function useInsights(leagueId: string): UseQueryResult<Insights> {
+  return useQuery(getInsightsQuery(useRuntime().api, leagueId));
 }
 
 export function useAssetIdeas(

@@ -1,5 +1,6 @@
 import {
   type FetchQueryOptions,
+  partialMatchKey,
   type QueryClient,
   useMutation,
   type UseMutationResult,
@@ -10,9 +11,10 @@ import { useEffect } from 'react';
 
 import { useIsSignedIn, useRuntime } from '../../runtime/RuntimeContext';
 import type { ApiClient } from './ApiClient';
+import { getInsightsQuery } from './insightsApi';
 import { invalidateQueries } from './queryClient';
 import { LEAGUE_QUERY_KEYS, queryKeys } from './queryKeys';
-import type { League, LeagueSummary, Schemas } from './types';
+import type { Insights, League, LeagueSummary, Schemas } from './types';
 
 // Finds the end of a background sync even while the socket is down.
 const SYNC_POLL_INTERVAL_MS = 5_000;
@@ -60,34 +62,40 @@ export function useLoadLeague(): (leagueId: string) => Promise<League> {
     });
 }
 
-function removeLeagueQueries(queryClient: QueryClient, leagueId: string): void {
+/** Removes every query about a league that is not in `leagueIds`. */
+export function removeOtherLeagues(
+  queryClient: QueryClient,
+  leagueIds: string[],
+): void {
+  const removedIds = queryClient
+    .getQueriesData<League>({ queryKey: queryKeys.allLeagueDetails })
+    .flatMap(([, league]) => league?.id ?? [])
+    .filter(id => !leagueIds.includes(id));
   queryClient.removeQueries({
-    predicate: ({ queryKey }) => queryKey.includes(leagueId),
+    predicate: ({ queryKey }) => removedIds.some(id => queryKey.includes(id)),
   });
 }
 
-/** Stores every listed league for offline use, and forgets deleted ones. */
+/** Stores every listed league and its insights for offline use. */
 export function useLeaguePrefetch(): void {
   const { api, queryClient } = useRuntime();
   const summaries = useLeagues().data;
 
   useEffect(() => {
-    if (!summaries) {
-      return;
-    }
-    const storedLeagues = queryClient
-      .getQueriesData<League>({ queryKey: queryKeys.allLeagueDetails })
-      .flatMap(([, league]) => league ?? []);
-    for (const { id, syncedAt } of summaries) {
-      if (
-        storedLeagues.find(league => league.id === id)?.syncedAt !== syncedAt
-      ) {
-        queryClient.prefetchQuery(getLeagueQuery(api, id));
+    for (const summary of summaries ?? []) {
+      const leagueQuery = getLeagueQuery(api, summary.id);
+      const insightsQuery = getInsightsQuery(api, summary.id);
+      const league = queryClient.getQueryData<League>(leagueQuery.queryKey);
+      const insights = queryClient.getQueryData<Insights>(
+        insightsQuery.queryKey,
+      );
+      // True when the stored league has every field of the summary.
+      const isCurrent = league && partialMatchKey([league], [summary]);
+      if (!isCurrent) {
+        queryClient.prefetchQuery(leagueQuery);
       }
-    }
-    for (const { id } of storedLeagues) {
-      if (!summaries.some(summary => summary.id === id)) {
-        removeLeagueQueries(queryClient, id);
+      if (!isCurrent || insights?.myTeamId !== summary.myTeamId) {
+        queryClient.prefetchQuery(insightsQuery);
       }
     }
   }, [summaries, api, queryClient]);

@@ -64,10 +64,20 @@ const builderSlice = createSlice({
         }
       }
     },
-    leagueDetached: editDraft<void>(draft => {
-      draft.leagueId = null;
-      draft.sides = draft.sides.map(side => ({ ...side, label: null }));
-    }),
+    /** The draft continues in `format`, the league's last known one. */
+    leagueDetached(
+      state,
+      action: PayloadAction<{ leagueId: string; format?: LeagueFormat }>,
+    ) {
+      const { leagueId, format } = action.payload;
+      for (const draft of Object.values(state.drafts)) {
+        if (draft.leagueId === leagueId) {
+          draft.leagueId = null;
+          draft.format = format ?? draft.format;
+          draft.sides = draft.sides.map(side => ({ ...side, label: null }));
+        }
+      }
+    },
     assetsCleared: editDraft<void>(draft => {
       draft.assets = [];
       draft.sides = draft.sides.slice(0, MIN_TEAM_COUNT);
