@@ -56,6 +56,12 @@ LOGGING_SETTINGS: dict[str, Any] = {
     "root": {"level": "INFO", "handlers": ["stderr"]},
     "loggers": {
         "gunicorn.error": {"handlers": [], "propagate": True},
+        # Socket.IO adds a plain-text handler to a logger that has no level.
+        "engineio.server": {"level": "ERROR"},
+        "socketio.server": {"level": "ERROR"},
+        # Celery's pool does not propagate its records.
+        "multiprocessing": {"level": "ERROR", "handlers": ["stderr"]},
+        "alembic.runtime.plugins": {"level": "WARNING"},
         # These quote query strings and exception messages. `activity_logging` replaces them.
         "gunicorn.access": {"handlers": [], "propagate": False},
         "celery.app.trace": {"level": "CRITICAL"},

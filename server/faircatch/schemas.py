@@ -2,7 +2,7 @@
 
 import dataclasses
 import re
-from typing import Any
+from typing import Any, ClassVar
 
 from marshmallow import Schema, ValidationError, fields, missing, post_load, validate
 from pydantic.alias_generators import to_camel
@@ -22,6 +22,16 @@ class ApiSchema(Schema):
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         field_obj.data_key = field_obj.data_key or to_camel(field_name)
         field_obj.required = field_obj.load_default is missing
+
+
+class DataclassSchema(ApiSchema):
+    """Loads an instance of `target_class`."""
+
+    target_class: ClassVar[type]
+
+    @post_load
+    def build_instance(self, values: dict[str, Any], **_options: Any) -> Any:
+        return self.target_class(**values)
 
 
 class Text(fields.String):
@@ -46,10 +56,8 @@ class LeagueFormatFields(ApiSchema):
     te_premium = fields.Float(validate=validate.Range(0, 1))
 
 
-class LeagueFormatSchema(LeagueFormatFields):
-    @post_load
-    def build_format(self, values: dict[str, Any], **_options: Any) -> LeagueFormat:
-        return LeagueFormat(**values)
+class LeagueFormatSchema(LeagueFormatFields, DataclassSchema):
+    target_class = LeagueFormat
 
 
 def get_field_values(instance: Any) -> dict[str, Any]:

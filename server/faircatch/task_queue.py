@@ -64,11 +64,13 @@ def create_celery_app(app: Flask, config: Config) -> Celery:
         broker_url=config.redis_url,
         broker_connection_max_retries=None,
         broker_transport_options={
+            # With emulation, Celery 5.7's worker exits if Redis fails while it runs a task.
+            "ack_emulation": False,
             "global_keyprefix": f"{config.redis_key_prefix}:",
             "socket_connect_timeout": 1,
             "socket_timeout": 5,
         },
-        # Every task is idempotent, so one whose worker died is delivered again.
+        # Every task is idempotent, so one whose pool process died is delivered again.
         task_acks_late=True,
         task_reject_on_worker_lost=True,
         # A worker takes from both queues in turn, so no batch of background tasks delays a report.

@@ -18,7 +18,7 @@ from faircatch.context import CONFIG_KEY, SERVICES_KEY
 from faircatch.database import Model, db
 from faircatch.extensions import limiter, socketio
 from faircatch.services import create_services
-from tests.providers.scripted_server import BASE_URL_SETTINGS, serve_scripted_responses
+from tests.scripted_server import BASE_URL_SETTINGS, serve_scripted_responses
 from tests.support import reserve_closed_port
 
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)

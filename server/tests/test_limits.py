@@ -11,7 +11,7 @@ from tests.leagues.api import post_import
 from tests.leagues.factories import create_league
 from tests.leagues.provider_routes import SLEEPER_ID
 from tests.players.factories import build_player, store_players
-from tests.providers.scripted_server import Reply
+from tests.scripted_server import Reply
 from tests.trades.factories import build_trade_body
 
 JSON_HEADERS = {"Content-Type": "application/json"}

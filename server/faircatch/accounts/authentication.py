@@ -52,6 +52,10 @@ def get_current_user() -> User:
     return user
 
 
+def get_user_rate_limit_key() -> str:
+    return str(get_current_user().id)
+
+
 def get_refresh_token() -> RefreshToken:
     """Return the token that `require_refresh_token` decoded for this request."""
     refresh_token: RefreshToken = g.refresh_token
@@ -65,10 +69,11 @@ def authenticate_socket(auth: object) -> None:
     if token is None:
         return
     try:
-        user = _load_user(str(token))
+        # Reads no row: an error here would leave the socket open but never connected.
+        user_id = decode_access_token(str(token))
     except UnauthorizedError as error:
         raise flask_socketio.ConnectionRefusedError(error.code) from error
-    flask_socketio.join_room(get_user_room(user.id))
+    flask_socketio.join_room(get_user_room(user_id))
 
 
 def _require_bearer_token(view: View, policy: str, load: Callable[[str], object]) -> View:

@@ -1,6 +1,5 @@
 """Request and response schemas of sign-in and the account."""
 
-import unicodedata
 from typing import Any
 
 from email_validator import EmailNotValidError, validate_email
@@ -8,6 +7,7 @@ from marshmallow import ValidationError, fields
 
 from faircatch.accounts.models import Plan
 from faircatch.schemas import ApiSchema, Text
+from faircatch.text import remove_invisible_characters
 
 MAX_EMAIL_LENGTH = 254
 MAX_CODE_INPUT_LENGTH = 32
@@ -19,10 +19,8 @@ def normalize_email(text: str) -> str:
     Raises:
         EmailNotValidError: `text` holds no syntactically valid address.
     """
-    # Text that is copied from a contact card can carry invisible format characters.
-    visible_text = "".join(char for char in text if unicodedata.category(char) != "Cf")
     address = validate_email(
-        visible_text.strip().lower().removeprefix("mailto:"),
+        remove_invisible_characters(text).strip().lower().removeprefix("mailto:"),
         allow_display_name=True,
         allow_smtputf8=False,
         # Deliverability is left to the mail server: no DNS query, and `.test` is valid syntax.

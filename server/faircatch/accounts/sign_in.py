@@ -2,41 +2,22 @@
 
 import hmac
 import secrets
-from datetime import datetime, timedelta
+from datetime import timedelta
 
 from sqlalchemy import delete, select, update
 from sqlalchemy.exc import IntegrityError
 
+from faircatch.accounts.errors import AddressLockedError, InvalidCodeError
 from faircatch.accounts.mail import send_sign_in_mail
 from faircatch.accounts.models import SignInCode, User
 from faircatch.accounts.tokens import TokenPair, start_token_family
 from faircatch.context import get_config
 from faircatch.database import db, get_utc_now
-from faircatch.errors import ApiError
 
 CODE_LENGTH = 6
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_FAILED_ATTEMPT_COUNT = 5
 LOCK_DURATION = timedelta(minutes=15)
-
-
-class InvalidCodeError(ApiError):
-    status_code = 400
-    code = "invalid_code"
-
-    def __init__(self) -> None:
-        super().__init__("The code is incorrect, expired or already used.")
-
-
-class AddressLockedError(ApiError):
-    status_code = 429
-    code = "address_locked"
-
-    def __init__(self, locked_until: datetime) -> None:
-        super().__init__(
-            f"The address is locked after {MAX_FAILED_ATTEMPT_COUNT} incorrect codes.",
-            retry_at=locked_until,
-        )
 
 
 def compute_keyed_hash(*parts: str) -> str:

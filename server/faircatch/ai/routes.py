@@ -5,7 +5,11 @@ from uuid import UUID
 
 from flask_smorest import Blueprint
 
-from faircatch.accounts.authentication import get_current_user, require_user
+from faircatch.accounts.authentication import (
+    get_current_user,
+    get_user_rate_limit_key,
+    require_user,
+)
 from faircatch.ai import service
 from faircatch.ai.models import AiRequest, ReportKind
 from faircatch.ai.schemas import (
@@ -26,7 +30,7 @@ REQUEST_LIMIT_PER_USER = "200 per 10 minutes"
 @require_user
 @blueprint.arguments(AiRequestInputSchema)
 @blueprint.response(202, AiRequestSchema)
-@limiter.limit(REQUEST_LIMIT_PER_USER, key_func=lambda: str(get_current_user().id))
+@limiter.limit(REQUEST_LIMIT_PER_USER, key_func=get_user_rate_limit_key)
 def create_ai_request(body: dict[str, Any], kind: str) -> AiRequest:
     """Queue a report. It costs one use if it succeeds."""
     return service.create_request(get_current_user(), ReportKind(kind), body)

@@ -10,12 +10,11 @@ from faircatch.ai.facts.breakdown import Suggestion
 from faircatch.ai.facts.types import SuggestionType
 from faircatch.ai.models import ReportKind, RequestStatus
 from faircatch.ai.report import WriterName
-from faircatch.schemas import MAX_ID_LENGTH, ApiSchema, Text
+from faircatch.schemas import MAX_ID_LENGTH, ApiSchema, DataclassSchema, Text
 from faircatch.trades.schemas import (
     MAX_ABBREVIATION_LENGTH,
     MAX_LABEL_LENGTH,
     MAX_VALUE,
-    DataclassSchema,
     TradeInputSchema,
 )
 

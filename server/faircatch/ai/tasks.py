@@ -1,9 +1,11 @@
 """Celery tasks."""
 
+from datetime import timedelta
 from uuid import UUID
 
 import structlog
 from celery import shared_task
+from sqlalchemy.exc import OperationalError
 
 from faircatch.ai.errors import FailureCode, ReportError
 from faircatch.ai.facts.loading import load_facts
@@ -17,10 +19,18 @@ from faircatch.ai.models import AiRequest, RequestStatus
 from faircatch.context import get_services
 from faircatch.database import db
 
+RETRY_DELAY = timedelta(seconds=5)
+
 logger = structlog.get_logger()
 
 
-@shared_task(time_limit=int(PENDING_TIMEOUT.total_seconds()))
+@shared_task(
+    time_limit=int(PENDING_TIMEOUT.total_seconds()),
+    # A database outage is retried for as long as the request can stay pending.
+    autoretry_for=(OperationalError,),
+    default_retry_delay=RETRY_DELAY.seconds,
+    max_retries=PENDING_TIMEOUT // RETRY_DELAY,
+)
 def generate_report(request_id: str) -> None:
     ai_request = db.session.get(AiRequest, UUID(request_id))
     if ai_request is None or ai_request.status is not RequestStatus.PENDING:
@@ -33,6 +43,8 @@ def generate_report(request_id: str) -> None:
     except ReportError as error:
         logger.warning("report_failed", failure_code=error.code.value, reason=str(error))
         fail_request(UUID(request_id), error.code)
+    except OperationalError:
+        raise
     except Exception:
         db.session.rollback()
         fail_request(UUID(request_id), FailureCode.INTERNAL_ERROR)

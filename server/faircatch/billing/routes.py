@@ -4,7 +4,11 @@ from typing import Any
 
 from flask_smorest import Blueprint
 
-from faircatch.accounts.authentication import get_current_user, require_user
+from faircatch.accounts.authentication import (
+    get_current_user,
+    get_user_rate_limit_key,
+    require_user,
+)
 from faircatch.accounts.schemas import AccountSchema
 from faircatch.accounts.service import describe_account
 from faircatch.billing.schemas import PurchaseInputSchema
@@ -21,7 +25,7 @@ PURCHASE_LIMIT_PER_USER = "30 per 10 minutes"
 @require_user
 @blueprint.arguments(PurchaseInputSchema)
 @blueprint.response(200, AccountSchema)
-@limiter.limit(PURCHASE_LIMIT_PER_USER, key_func=lambda: str(get_current_user().id))
+@limiter.limit(PURCHASE_LIMIT_PER_USER, key_func=get_user_rate_limit_key)
 def create_purchase(body: dict[str, Any]) -> dict[str, Any]:
     """Verify a new or restored purchase with its store, and grant its plan."""
     user = get_current_user()

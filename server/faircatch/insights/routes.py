@@ -1,4 +1,4 @@
-"""HTTP routes."""
+"""HTTP routes of insights, ideas and lineup impact."""
 
 from typing import Any
 from uuid import UUID

@@ -2,7 +2,7 @@
 
 from sqlalchemy import func, select
 
-from faircatch.accounts.authentication import get_current_user
+from faircatch.accounts.authentication import get_user_rate_limit_key
 from faircatch.accounts.models import User
 from faircatch.database import db
 from faircatch.extensions import limiter
@@ -17,7 +17,7 @@ MAX_LEAGUE_COUNT = 100
 limit_provider_requests = limiter.shared_limit(
     "30 per minute; 300 per hour",
     scope="provider-requests",
-    key_func=lambda: str(get_current_user().id),
+    key_func=get_user_rate_limit_key,
 )
 
 

@@ -4,6 +4,7 @@ import time
 from collections.abc import Iterator, Mapping
 from concurrent.futures import Future, ThreadPoolExecutor
 from contextlib import contextmanager
+from contextvars import copy_context
 from dataclasses import dataclass
 from http import HTTPStatus
 from http.cookiejar import DefaultCookiePolicy
@@ -75,10 +76,6 @@ class ProviderResponse:
             raise ProviderUnavailableError("The response body is not JSON.") from error
 
 
-def fetch_json(url: str, deadline: Deadline, params: QueryParameters | None = None) -> Any:
-    return send_request(Request("GET", url, params=params), deadline).parse_json()
-
-
 @contextmanager
 def open_stream(
     url: str, deadline: Deadline, params: QueryParameters | None = None
@@ -113,7 +110,8 @@ def _start_download(request: Request, deadline: Deadline, output: IO[bytes]) -> 
     # A socket timeout restarts with every byte and does not cover DNS, so only waiting on
     # another thread bounds the total time.
     executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="provider-request")
-    download = executor.submit(_download_body, request, deadline, output)
+    # The copied context carries the request ID to the thread's log records.
+    download = executor.submit(copy_context().run, _download_body, request, deadline, output)
     executor.shutdown(wait=False)
     return download
 

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 
 from faircatch.providers.errors import LeagueNotFoundError
 from faircatch.providers.types import Provider
+from faircatch.text import remove_invisible_characters
 from faircatch.valuation.types import Sport
 
 LEAGUE_ID_PATTERNS = {
@@ -57,6 +58,4 @@ def parse_sleeper_username(text: str) -> str:
 
 
 def _normalize_pasted_text(text: str) -> str:
-    # Copied text often carries invisible direction marks and zero-width spaces (category Cf).
-    visible_text = "".join(item for item in text if unicodedata.category(item) != "Cf")
-    return unicodedata.normalize("NFKC", visible_text).strip().lower()
+    return unicodedata.normalize("NFKC", remove_invisible_characters(text)).strip().lower()

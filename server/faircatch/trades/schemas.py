@@ -1,11 +1,11 @@
 """Request and response schemas of trades. The AI breakdown request reuses the trade's."""
 
-from typing import Any, ClassVar
+from typing import Any
 
-from marshmallow import ValidationError, fields, post_load, pre_dump, validate, validates_schema
+from marshmallow import ValidationError, fields, pre_dump, validate, validates_schema
 
 from faircatch.providers.types import Provider
-from faircatch.schemas import MAX_ID_LENGTH, ApiSchema, LeagueFormatSchema, Text
+from faircatch.schemas import MAX_ID_LENGTH, ApiSchema, DataclassSchema, LeagueFormatSchema, Text
 from faircatch.trades.consistency import find_inconsistencies
 from faircatch.trades.cursor import CURSOR_PATTERN
 from faircatch.trades.models import Trade
@@ -34,16 +34,6 @@ def _create_value_field(minimum: int) -> fields.Integer:
 
 def _create_totals_field(minimum: int) -> fields.Dict:
     return fields.Dict(keys=Text(max_length=MAX_ID_LENGTH), values=_create_value_field(minimum))
-
-
-class DataclassSchema(ApiSchema):
-    """Loads an instance of `target_class`."""
-
-    target_class: ClassVar[type]
-
-    @post_load
-    def build_instance(self, values: dict[str, Any], **_options: Any) -> Any:
-        return self.target_class(**values)
 
 
 class TradeSideSchema(DataclassSchema):

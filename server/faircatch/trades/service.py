@@ -7,18 +7,14 @@ from sqlalchemy import select, tuple_
 from sqlalchemy.exc import IntegrityError
 
 from faircatch.database import db
-from faircatch.errors import ApiError, NotFoundError
+from faircatch.errors import NotFoundError
 from faircatch.events import Event, emit_to_user
 from faircatch.leagues.models import DeletedLeague, League
 from faircatch.providers.types import Provider
 from faircatch.trades.cursor import Cursor, decode_cursor, encode_cursor
+from faircatch.trades.errors import TradeConflictError
 from faircatch.trades.models import Trade
 from faircatch.trades.types import EvaluatedTrade
-
-
-class TradeConflictError(ApiError):
-    status_code = 409
-    code = "trade_conflict"
 
 
 @dataclass(frozen=True)

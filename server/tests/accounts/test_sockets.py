@@ -4,10 +4,12 @@ from contextlib import ExitStack
 
 import pytest
 import socketio
+from sqlalchemy import text
 
 from dev.polling import wait_until
 from dev.processes import run_production_api
 from faircatch.accounts.tokens import start_token_family
+from faircatch.database import db
 from faircatch.events import Event, emit_to_all
 from tests.trades.factories import build_trade_body
 
@@ -96,3 +98,10 @@ def test_invalid_token_is_refused(connect_socket, token):
 
 def test_refresh_token_is_refused(connect_socket, user):
     assert connect_socket({"token": start_token_family(user.id).refresh_token}) == ["unauthorized"]
+
+
+def test_socket_connects_while_the_database_does_not_answer(connect_socket, user):
+    token = start_token_family(user.id).access_token
+    db.session.execute(text("LOCK TABLE users"))
+
+    assert connect_socket({"token": token}) == ["connect"]

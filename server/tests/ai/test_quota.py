@@ -3,6 +3,7 @@ from datetime import timedelta
 from types import SimpleNamespace
 
 import pytest
+import sqlalchemy
 from kombu.exceptions import OperationalError
 
 from faircatch.accounts.models import Plan
@@ -128,6 +129,20 @@ def test_crashing_task_fails_and_costs_nothing(client, league, use_writer):
 
     assert (ai_request["status"], ai_request["failureCode"]) == ("failed", "internal_error")
     assert get_use_count(client) == 0
+
+
+def test_database_outage_during_a_report_is_retried_and_costs_one_use(client, league, use_writer):
+    errors = [sqlalchemy.exc.OperationalError(None, None, ConnectionError())]
+
+    def write_report(facts):
+        if errors:
+            raise errors.pop()
+        return RuleBasedWriter().write_report(facts)
+
+    use_writer(SimpleNamespace(write_report=write_report))
+
+    assert run_request(client, "advisor", league.id)["status"] == "done"
+    assert get_use_count(client) == 1
 
 
 def test_lost_task_is_failed_after_the_timeout(client, league, queued_ids, time_machine):

@@ -10,7 +10,7 @@ from faircatch.accounts.models import Plan
 from faircatch.billing.apple import AppleVerifier
 from faircatch.billing.errors import InvalidPurchaseError, StoreUnavailableError
 from faircatch.billing.verification import StoreSubscription
-from tests.providers.scripted_server import Reply
+from tests.scripted_server import Reply
 
 PRIVATE_KEY = ec.generate_private_key(ec.SECP256R1())
 KEY, PUBLIC_KEY = (jwt.Key.load(key, "ES256") for key in (PRIVATE_KEY, PRIVATE_KEY.public_key()))

@@ -13,7 +13,7 @@ from faircatch.billing.errors import (
 )
 from faircatch.billing.google import SCOPE, GoogleVerifier
 from faircatch.billing.verification import StoreSubscription
-from tests.providers.scripted_server import Reply
+from tests.scripted_server import Reply
 
 KEY = rsa.generate_private_key(65537, 2048)
 ACCOUNT_ID = uuid4()

@@ -19,7 +19,7 @@ from tests.leagues.provider_routes import (
     build_sleeper_routes,
 )
 from tests.players.factories import create_player
-from tests.providers.scripted_server import Reply
+from tests.scripted_server import Reply
 from tests.support import run_in_parallel
 
 LEAGUE_PATH = f"/v1/league/{SLEEPER_ID}"

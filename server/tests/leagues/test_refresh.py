@@ -10,7 +10,7 @@ from tests.leagues.api import (
     post_refresh,
 )
 from tests.leagues.provider_routes import SLEEPER_ID, build_sleeper_league, build_sleeper_routes
-from tests.providers.scripted_server import Reply
+from tests.scripted_server import Reply
 
 SUCCESSOR_ID = "1312000000000000001"
 SUCCESSOR = {"league_id": SUCCESSOR_ID, "previous_league_id": SLEEPER_ID, "season": "2027"}

@@ -10,7 +10,7 @@ from faircatch.leagues.sync import MAX_ATTEMPT_COUNT
 from faircatch.leagues.tasks import resume_league_syncs, sync_league
 from tests.leagues.api import get_league, list_leagues, list_team_values, post_import, post_refresh
 from tests.leagues.provider_routes import FLEAFLICKER_ID, build_fleaflicker_routes
-from tests.providers.scripted_server import Reply
+from tests.scripted_server import Reply
 
 FIRST_PLAYER_ID, SECOND_PLAYER_ID = "fleaflicker:nfl:11", "fleaflicker:nfl:12"
 

@@ -6,7 +6,7 @@ from faircatch.players.catalog import get_catalog
 from faircatch.players.refresh import refresh_values
 from faircatch.valuation.types import Sport
 from tests.players import feeds
-from tests.providers.scripted_server import Reply
+from tests.scripted_server import Reply
 
 BROKEN_REPLIES = {
     "error status": Reply(503),

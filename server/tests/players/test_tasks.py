@@ -4,7 +4,7 @@ from faircatch.leagues.tasks import rerank_leagues
 from faircatch.players.catalog import get_catalog
 from faircatch.players.tasks import refresh_all_values
 from faircatch.valuation.types import Sport
-from tests.providers.scripted_server import Reply
+from tests.scripted_server import Reply
 
 
 @pytest.fixture

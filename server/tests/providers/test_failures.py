@@ -16,7 +16,7 @@ from faircatch.providers.yahoo import adapter as yahoo
 from faircatch.providers.yahoo import client as yahoo_client
 from faircatch.valuation.types import Sport
 from tests.providers import payload_factories as factories
-from tests.providers.scripted_server import Reply, build_json_reply
+from tests.scripted_server import Reply, build_json_reply
 
 FETCHERS = {
     "sleeper": lambda deadline: sleeper.fetch_league(factories.SLEEPER_LEAGUE_ID, deadline),

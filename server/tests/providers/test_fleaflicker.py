@@ -6,7 +6,7 @@ from faircatch.providers.http import create_import_deadline
 from faircatch.providers.types import ProviderPick, ProviderPlayer
 from faircatch.valuation.types import LeagueType, QbFormat, Slot, Sport, TeamRecord
 from tests.providers.payload_factories import build_fleaflicker_routes
-from tests.providers.scripted_server import build_json_reply
+from tests.scripted_server import build_json_reply
 
 
 @pytest.fixture

@@ -4,11 +4,16 @@ from contextlib import contextmanager, suppress
 from threading import Event, Thread
 
 import pytest
+from requests import Request
 
 from faircatch.providers import http
 from faircatch.providers.errors import ProviderUnavailableError
-from faircatch.providers.http import Deadline, create_import_deadline, fetch_json, open_stream
-from tests.providers.scripted_server import Reply
+from faircatch.providers.http import Deadline, create_import_deadline, open_stream, send_request
+from tests.scripted_server import Reply
+
+
+def fetch_json(url, deadline):
+    return send_request(Request("GET", url), deadline).parse_json()
 
 
 @contextmanager

@@ -25,7 +25,7 @@ from tests.providers.recordings import (
     read_recording,
     requires_recordings,
 )
-from tests.providers.scripted_server import Reply
+from tests.scripted_server import Reply
 
 pytestmark = requires_recordings
 

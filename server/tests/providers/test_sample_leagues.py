@@ -21,7 +21,7 @@ from faircatch.providers.types import Provider
 from faircatch.providers.yahoo import adapter as yahoo
 from faircatch.providers.yahoo import oauth
 from faircatch.valuation.types import Sport
-from tests.providers.scripted_server import BASE_URL_SETTINGS
+from tests.scripted_server import BASE_URL_SETTINGS
 
 
 @pytest.fixture(scope="module")

@@ -17,7 +17,7 @@ from tests.providers.payload_factories import (
     build_sleeper_league,
     build_sleeper_routes,
 )
-from tests.providers.scripted_server import Reply
+from tests.scripted_server import Reply
 
 LEAGUE_PATH = f"/v1/league/{SLEEPER_LEAGUE_ID}"
 

@@ -18,7 +18,7 @@ from tests.providers.payload_factories import (
     build_yahoo_player,
     build_yahoo_routes,
 )
-from tests.providers.scripted_server import Reply, build_json_reply
+from tests.scripted_server import Reply, build_json_reply
 
 LEAGUE_LIST_PATH = "/fantasy/v2/users;use_login=1/games;game_keys=nfl,mlb/leagues"
 NOT_A_MEMBER = "You are not allowed to view this page because you are not in this league."

@@ -14,7 +14,7 @@ from faircatch.providers.yahoo.oauth import (
     is_yahoo_configured,
     refresh_tokens,
 )
-from tests.providers.scripted_server import Reply, build_json_reply
+from tests.scripted_server import Reply, build_json_reply
 
 pytestmark = pytest.mark.usefixtures("app", "yahoo_credentials")
 

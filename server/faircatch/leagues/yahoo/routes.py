@@ -1,8 +1,7 @@
-"""HTTP routes of Yahoo sign-in, and the `purge-yahoo` command."""
+"""HTTP routes of Yahoo sign-in."""
 
 from typing import Any
 
-import click
 from flask import redirect
 from flask_smorest import Blueprint
 from werkzeug import Response
@@ -12,7 +11,7 @@ from faircatch.leagues import importing
 from faircatch.leagues.limits import limit_provider_requests
 from faircatch.leagues.schemas import ProviderLeagueListSchema
 from faircatch.leagues.yahoo import service
-from faircatch.leagues.yahoo.purge import purge_yahoo_data
+from faircatch.leagues.yahoo.commands import run_yahoo_purge
 from faircatch.leagues.yahoo.schemas import (
     YahooAuthorizationSchema,
     YahooCallbackQuerySchema,
@@ -21,6 +20,7 @@ from faircatch.leagues.yahoo.schemas import (
 )
 
 blueprint = Blueprint("yahoo", __name__, cli_group=None)
+blueprint.cli.add_command(run_yahoo_purge)
 
 
 @blueprint.get("/yahoo/status")
@@ -74,10 +74,3 @@ def disconnect_yahoo() -> None:
 def list_yahoo_leagues() -> dict[str, Any]:
     """List the leagues of the connected Yahoo account."""
     return {"leagues": importing.list_yahoo_leagues(get_current_user())}
-
-
-@blueprint.cli.command("purge-yahoo")
-def purge_yahoo() -> None:
-    """Delete all Yahoo connections, Yahoo leagues, and the trades and reports made from them."""
-    for name, row_count in purge_yahoo_data().items():
-        click.echo(f"Deleted {name}: {row_count}")

@@ -5,13 +5,9 @@ import math
 from faircatch.valuation.ideas.bounds import SurplusTable
 from faircatch.valuation.ideas.explanation import TradeIdea, build_idea
 from faircatch.valuation.ideas.packages import is_tradable
-from faircatch.valuation.ideas.plausibility import (
-    compute_min_gain,
-)
+from faircatch.valuation.ideas.plausibility import compute_min_gain
 from faircatch.valuation.ideas.search import search_proposals
-from faircatch.valuation.ideas.types import (
-    IdeaQuery,
-)
+from faircatch.valuation.ideas.types import IdeaQuery
 from faircatch.valuation.league_analysis import LeagueAnalysis
 from faircatch.valuation.lineup import RosterAsset
 

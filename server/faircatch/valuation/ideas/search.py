@@ -13,9 +13,7 @@ from faircatch.valuation.ideas.packages import (
     list_packages,
     list_packages_around,
 )
-from faircatch.valuation.ideas.plausibility import (
-    compute_min_partner_delta,
-)
+from faircatch.valuation.ideas.plausibility import compute_min_partner_delta
 from faircatch.valuation.ideas.ranking import IdeaRanking, RatedProposal, RatingKey
 from faircatch.valuation.ideas.types import (
     LINEUP_GAIN_TIER,

@@ -15,7 +15,7 @@ from tests.leagues.yahoo.api import (
     post_connection,
     start_sign_in,
 )
-from tests.providers.scripted_server import build_json_reply
+from tests.scripted_server import build_json_reply
 
 
 def test_server_without_credentials_does_not_offer_yahoo(client, config):

@@ -10,7 +10,7 @@ from faircatch.leagues.yahoo.models import YahooConnection
 from tests.leagues.api import get_league, post_refresh
 from tests.leagues.provider_routes import YAHOO_KEY
 from tests.leagues.yahoo.api import TOKEN_PATH, connect_yahoo, import_yahoo_league, is_connected
-from tests.providers.scripted_server import Reply, build_json_reply
+from tests.scripted_server import Reply, build_json_reply
 from tests.support import run_in_parallel
 
 SETTINGS_PATH = f"/fantasy/v2/league/{YAHOO_KEY};out=settings,standings"
