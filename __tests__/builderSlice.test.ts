@@ -150,6 +150,15 @@ it('keeps a player who has left the list, without a value', () => {
   expect(assets[0]).toMatchObject({ name: 'Retired', adjustedValue: 0 });
 });
 
+it("values a deleted league's pick as the generic pick of its name", () => {
+  const format = buildFormat({ leagueType: 'dynasty' });
+  const draft = buildDraft([[{ ...PICK, id: 'league-pick' }], []], { format });
+
+  const { assets } = resolveDraft(draft, buildMarketOf([PICK], format));
+
+  expect(assets[0]?.adjustedValue).toBe(3000);
+});
+
 it('adds a rostered player from his owner', () => {
   expect(addFromOwner(buildDraft([[], []]), CHASE, LEAGUE)).toMatchObject({
     draft: {
@@ -163,6 +172,6 @@ it('refuses a free agent in a league trade', () => {
   const player = buildPlayer('Sam', 900);
 
   expect(addFromOwner(buildDraft([[], []]), player, LEAGUE)).toEqual({
-    refusal: 'Sam isn’t on a roster in Sunday Syndicate.',
+    refusal: expect.stringContaining('Sunday Syndicate, where no team has Sam'),
   });
 });

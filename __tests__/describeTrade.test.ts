@@ -75,7 +75,7 @@ it('shares the verdict, the assets, the format and the date', () => {
     "Team 1 gets Ja'Marr Chase (4,300)",
     'Team 2 gets Malik Nabers (4,000) and Sam (No value yet)',
     '',
-    'NFL Redraft · 1QB · PPR · Jan 11, 2027 · Fair Catch',
+    'Redraft · 1QB · PPR · Jan 11, 2027 · Fair Catch',
   ]);
 });
 

@@ -87,7 +87,7 @@ describe('text', () => {
 
   it.each([
     ['NFL', 'Keeper · Superflex · Half PPR · TE +0.5'],
-    ['MLB', 'Keeper'],
+    ['MLB', 'Keeper · MLB'],
   ] as const)('summarizes an %s format as "%s"', (sport, expected) => {
     const format = buildFormat({
       leagueType: 'keeper',
