@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -21,6 +21,14 @@ export default function Overlay({
   children,
 }: OverlayProps) {
   const slides = !useReducedMotion() && placement === 'bottom';
+  // A six-team builder has dozens of sheets, and most are never opened.
+  const [hasOpened, setHasOpened] = useState(isVisible);
+  if (isVisible && !hasOpened) {
+    setHasOpened(true);
+  }
+  if (!hasOpened) {
+    return null;
+  }
   return (
     <Modal
       isVisible={isVisible}

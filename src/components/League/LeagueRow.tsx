@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import type { LeagueSummary } from '../../store/api/types';
 import { colors } from '../../theme/tokens';
 import CardRow from '../Layout/CardRow';
+import { useIsNarrowScreen } from '../Layout/useIsNarrowScreen';
 import AppText from '../Text/AppText';
 
 interface LeagueRowProps {
@@ -18,10 +19,11 @@ interface LeagueRowProps {
 export default function LeagueRow({ league, onDelete }: LeagueRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowScreen();
   const { id: leagueId, sport, myTeamRank, teamCount } = league;
   return (
     <CardRow
-      icon={Trophy}
+      icon={isNarrow ? undefined : Trophy}
       iconTone="gold"
       title={league.name}
       detail={joinDetails(

@@ -1,7 +1,5 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import SearchX from 'lucide-react-native/icons/search-x';
 import {
-  type ReactElement,
   type ReactNode,
   useDeferredValue,
   useEffect,
@@ -11,43 +9,30 @@ import {
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Market } from '../../market/market';
-import { prepareSearch, searchAssets } from '../../market/searchAssets';
+import { prepareSearch } from '../../market/searchAssets';
 import {
   isPick,
   PICK_POSITION,
   POSITION_GROUPS,
 } from '../../valuation/positions';
-import type { RankedAsset } from '../../valuation/rankAssets';
 import Pill from '../Button/Pill';
 import EmptyState from '../Feedback/EmptyState';
 import SearchField from '../Input/SearchField';
-import List from '../Layout/List';
 import PillRow from '../Layout/PillRow';
-import type { RefreshHandler } from '../Layout/useScrollProps';
-import YahooAttribution from '../League/YahooAttribution';
+import SearchResults, { type AssetListProps } from './SearchResults';
 import StaleValuesBanner from './StaleValuesBanner';
 
-interface PlayerBrowserProps {
-  market: Market;
-  assets: RankedAsset[];
-  renderRow: (asset: RankedAsset) => ReactElement;
-  onRefresh: RefreshHandler;
-  /** Shown when `assets` itself is empty. */
-  emptyState?: ReactElement;
+interface PlayerBrowserProps extends AssetListProps {
   /** Further controls, above the search field. */
   children?: ReactNode;
 }
 
 /** A searchable list of assets with a position filter. */
 export default function PlayerBrowser({
-  market,
-  assets,
-  renderRow,
-  onRefresh,
-  emptyState,
   children,
+  ...listProps
 }: PlayerBrowserProps) {
+  const { market, assets, onRefresh } = listProps;
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [selectedPosition, setSelectedPosition] = useState<string | null>(null);
@@ -66,10 +51,6 @@ export default function PlayerBrowser({
   // A change of format can remove the selected filter.
   const position =
     filters.find(filter => filter.value === selectedPosition)?.value ?? null;
-  const results = useMemo(
-    () => searchAssets(assets, { query: deferredQuery, position }),
-    [assets, deferredQuery, position],
-  );
   useEffect(() => prepareSearch(assets), [assets]);
 
   if (market.updatedAt === null && assets.length === 0) {
@@ -99,27 +80,7 @@ export default function PlayerBrowser({
         </PillRow>
         <StaleValuesBanner updatedAt={market.updatedAt} />
       </View>
-      <List
-        data={results}
-        keyExtractor={asset => asset.player.id}
-        renderItem={({ item }) => renderRow(item)}
-        scrollResetKey={`${position} ${deferredQuery} ${assets[0]?.player.id}`}
-        onRefresh={onRefresh}
-        ListFooterComponent={
-          <YahooAttribution provider={market.league?.provider} />
-        }
-        ListEmptyComponent={
-          assets.length === 0 ? (
-            emptyState
-          ) : (
-            <EmptyState
-              icon={SearchX}
-              title={t('players.noMatchTitle')}
-              hint={t('players.noMatchHint')}
-            />
-          )
-        }
-      />
+      <SearchResults {...listProps} query={deferredQuery} position={position} />
     </>
   );
 }

@@ -7,6 +7,7 @@ export const insights = {
   starters: 'Starters',
   bench: 'Bench',
   reserve: 'IR, taxi and minors',
+  reserves: 'Reserves',
   picks: 'Picks',
   total: 'Total',
   figure: '{{label}}\u00a0{{value}}',

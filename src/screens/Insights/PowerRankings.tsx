@@ -28,7 +28,7 @@ export default function PowerRankings({
   const rankField = canSortByTotal ? selectedField : 'rank';
   const isByTotal = rankField === 'totalRank';
   const describeFigure = (
-    label: 'starters' | 'bench' | 'picks' | 'total',
+    label: 'starters' | 'bench' | 'reserves' | 'picks' | 'total',
     value: number,
   ) =>
     t('insights.figure', {
@@ -87,6 +87,8 @@ export default function PowerRankings({
                   <AppText variant="caption" tone="secondary">
                     {joinDetails(
                       describeFigure('bench', team.benchValue),
+                      team.reserveValue > 0 &&
+                        describeFigure('reserves', team.reserveValue),
                       team.pickValue > 0 &&
                         describeFigure('picks', team.pickValue),
                       isByTotal

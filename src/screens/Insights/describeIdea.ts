@@ -24,9 +24,9 @@ function describePositionGain({ fixedPosition }: TradeIdea): string | null {
   );
 }
 
-/** The position that the idea improves, and which side the value gap favors. */
+/** The position that the idea improves, and whom a gap past fair favors. */
 export function describeUserGain(idea: TradeIdea): string {
-  const netValue = idea.getValue - idea.giveValue;
+  const netValue = idea.verdict === 'fair' ? 0 : idea.getValue - idea.giveValue;
   const value = formatValue(Math.abs(netValue));
   const sentences = [
     describePositionGain(idea),

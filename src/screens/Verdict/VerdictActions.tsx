@@ -1,11 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import Button from '../../components/Button/Button';
+import IconButton from '../../components/Button/IconButton';
 import { useToast } from '../../components/Feedback/useToast';
 import Footer from '../../components/Layout/Footer';
+import { useIsNarrowScreen } from '../../components/Layout/useIsNarrowScreen';
 import { useAppNavigation } from '../../navigation/routes';
 import { useSignedInAction } from '../../navigation/useSignedInAction';
 import { useUserId } from '../../runtime/RuntimeContext';
@@ -36,6 +39,12 @@ export default function VerdictActions({
   );
   const isSaved = useSavedTrades().data?.some(saved => saved.id === tradeId);
 
+  const isNarrow = useIsNarrowScreen();
+  const editProps = {
+    label: t('verdict.edit'),
+    onPress: () => navigation.goBack(),
+  };
+
   const save = useSignedInAction(() =>
     saveTrade.mutate(
       { ...trade, id: tradeId },
@@ -49,16 +58,20 @@ export default function VerdictActions({
   return (
     <Footer>
       <View className="flex-row gap-2">
-        <Button
-          label={t('verdict.edit')}
-          variant="secondary"
-          onPress={() => navigation.goBack()}
-        />
+        {isNarrow ? (
+          <IconButton
+            icon={PencilLine}
+            {...editProps}
+            className="self-center"
+          />
+        ) : (
+          <Button variant="secondary" {...editProps} />
+        )}
         <BreakdownButton trade={trade} changes={changes} />
         {isSaved ? (
           <Button
             label={t('verdict.saved')}
-            icon={Check}
+            icon={isNarrow ? undefined : Check}
             variant="violet"
             onPress={() => navigation.navigate('History')}
           />
