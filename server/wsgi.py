@@ -1,9 +1,8 @@
 """The production entry point for gunicorn, Celery and the `flask` command."""
 
-import gc
-
 from faircatch.app import create_app
 from faircatch.config import Config
+from faircatch.garbage_collection import configure_garbage_collection
 from faircatch.log_format import configure_logging
 from faircatch.services import create_services
 
@@ -11,6 +10,4 @@ configure_logging()
 config = Config()
 app = create_app(config, create_services(config))
 celery_app = app.extensions["celery"]
-
-# Excludes the loaded modules from garbage collection, whose full pass would pause a request.
-gc.freeze()
+configure_garbage_collection()

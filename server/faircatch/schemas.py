@@ -47,6 +47,13 @@ class Text(fields.String):
         return text.strip()
 
 
+class ScalarList(fields.List[Any]):
+    """A response's list of strings or integers. It skips the per-item conversion, for speed."""
+
+    def _serialize(self, value: Any, *_args: Any, **_options: Any) -> list[Any]:
+        return list(value)
+
+
 class LeagueFormatFields(ApiSchema):
     """The four format fields, for schemas that hold them at their top level."""
 

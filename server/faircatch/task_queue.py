@@ -23,6 +23,7 @@ TASK_MODULES = [
     "faircatch.accounts.tasks",
     "faircatch.ai.tasks",
     "faircatch.billing.tasks",
+    "faircatch.insights.tasks",
     "faircatch.leagues.tasks",
     "faircatch.players.tasks",
 ]

@@ -5,7 +5,7 @@ from typing import Any
 from marshmallow import ValidationError, fields, post_load, validate, validates_schema
 
 from faircatch.insights.status import InsightsStatus
-from faircatch.schemas import MAX_ID_LENGTH, ApiSchema, Text
+from faircatch.schemas import MAX_ID_LENGTH, ApiSchema, ScalarList, Text
 from faircatch.valuation.ideas.explanation import PartnerReasonKind
 from faircatch.valuation.lineup_impact import AssetMove
 from faircatch.valuation.outlook import Outlook
@@ -41,9 +41,9 @@ class TeamInsightsSchema(ApiSchema):
     total_value = fields.Integer()
     outlook = fields.Enum(Outlook, by_value=fields.String, allow_none=True)
     lineup = fields.List(fields.Nested(LineupSlotSchema))
-    bench_ids = fields.List(fields.String())
-    reserve_ids = fields.List(fields.String())
-    pick_ids = fields.List(fields.String())
+    bench_ids = ScalarList(fields.String())
+    reserve_ids = ScalarList(fields.String())
+    pick_ids = ScalarList(fields.String())
     positions = fields.List(fields.Nested(PositionGroupSchema))
 
 
@@ -63,10 +63,10 @@ class TeamImpactSchema(ApiSchema):
     rank_before = fields.Integer()
     rank_after = fields.Integer()
     positions = fields.List(fields.Nested(PositionChangeSchema))
-    added_starter_ids = fields.List(fields.String())
-    removed_starter_ids = fields.List(fields.String())
-    emptied_slot_labels = fields.List(fields.String())
-    dropped_player_ids = fields.List(fields.String())
+    added_starter_ids = ScalarList(fields.String())
+    removed_starter_ids = ScalarList(fields.String())
+    emptied_slot_labels = ScalarList(fields.String())
+    dropped_player_ids = ScalarList(fields.String())
 
 
 class PartnerReasonSchema(ApiSchema):
@@ -85,8 +85,8 @@ class TradeIdeaSchema(ApiSchema):
     id = fields.String()
     league_id = fields.UUID()
     partner_team_id = fields.String()
-    give = fields.List(fields.String())
-    get = fields.List(fields.String())
+    give = ScalarList(fields.String())
+    get = ScalarList(fields.String())
     give_value = fields.Integer(metadata={"description": "After consolidation."})
     get_value = fields.Integer(metadata={"description": "After consolidation."})
     gap = fields.Float(metadata={"description": "From 0 to 1, as in an Evaluation."})
@@ -111,7 +111,7 @@ class InsightsSchema(TradeIdeaListSchema):
     league_id = fields.UUID()
     my_team_id = fields.UUID(allow_none=True)
     computed_at = fields.AwareDateTime()
-    needed_positions = fields.List(
+    needed_positions = ScalarList(
         fields.String(), metadata={"description": "The positions that the ideas try to improve."}
     )
     teams = fields.List(

@@ -10,6 +10,7 @@ from faircatch.schemas import (
     ApiSchema,
     LeagueFormatFields,
     LeagueFormatSchema,
+    ScalarList,
     Text,
 )
 from faircatch.valuation.types import Sport
@@ -55,18 +56,18 @@ class LeagueListSchema(ApiSchema):
 
 class SlotSchema(ApiSchema):
     label = fields.String()
-    eligible_positions = fields.List(fields.String())
+    eligible_positions = ScalarList(fields.String())
 
 
 class TeamSchema(ApiSchema):
     id = fields.UUID()
     name = fields.String()
     manager_name = fields.String(allow_none=True)
-    player_ids = fields.List(fields.String())
-    reserve_player_ids = fields.List(
+    player_ids = ScalarList(fields.String())
+    reserve_player_ids = ScalarList(
         fields.String(), metadata={"description": "The playerIds on IR, taxi or in the minors."}
     )
-    pick_ids = fields.List(fields.String())
+    pick_ids = ScalarList(fields.String())
     wins = fields.Integer()
     losses = fields.Integer()
     ties = fields.Integer()

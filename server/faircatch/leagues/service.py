@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Row, Select, func, select
+from sqlalchemy import ColumnElement, Row, Select, func, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from faircatch.accounts.locking import lock_current_user
@@ -27,12 +27,15 @@ def list_leagues(user: User) -> Sequence[Row[League, int, int | None]]:
     ).all()
 
 
+def find_league(league_id: UUID, *conditions: ColumnElement[bool]) -> League | None:
+    # One statement reads the league and its teams, so a concurrent change cannot split them.
+    query = select(League).where(League.id == league_id, *conditions)
+    return db.session.scalars(query.options(joinedload(League.teams))).unique().one_or_none()
+
+
 def get_owned_league(user: User, league_id: UUID) -> League:
     """Return the league with `league_id`. Another user's league raises `NotFoundError`."""
-    # One statement reads the league and its teams, so a concurrent change cannot split them.
-    query = select(League).filter_by(id=league_id, owner_id=user.id)
-    league = db.session.scalars(query.options(joinedload(League.teams))).unique().one_or_none()
-    return _require_league(league, league_id)
+    return _require_league(find_league(league_id, League.owner_id == user.id), league_id)
 
 
 def lock_owned_league(user: User, league_id: UUID) -> League:

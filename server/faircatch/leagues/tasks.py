@@ -8,6 +8,7 @@ from sqlalchemy import select
 
 from faircatch.database import db
 from faircatch.errors import ServiceUnavailableError
+from faircatch.insights.tasks import recompute_insights
 from faircatch.leagues.models import League
 from faircatch.leagues.service import rerank_league
 from faircatch.leagues.sync import list_due_league_ids, run_sync
@@ -32,6 +33,8 @@ def rerank_leagues(sport: str) -> None:
     """Recompute the stored power ranks of every league of `sport` from the current values."""
     for league_id in db.session.scalars(select(League.id).filter_by(sport=Sport(sport))).all():
         rerank_league(league_id)
+    # Queued last, because a new rank changes pick values and so the insights.
+    enqueue_task(recompute_insights, sport)
 
 
 def enqueue_sync(league_id: UUID) -> None:

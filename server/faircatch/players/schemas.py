@@ -2,7 +2,7 @@
 
 from marshmallow import fields
 
-from faircatch.schemas import ApiSchema
+from faircatch.schemas import ApiSchema, ScalarList
 from faircatch.valuation.types import Sport
 
 TREND_DESCRIPTION = "One value per day, oldest first. Fewer than 2 means not available yet."
@@ -14,7 +14,7 @@ class PlayerSchema(ApiSchema):
     name = fields.String()
     team = fields.String(allow_none=True)
     position = fields.String()
-    eligible_positions = fields.List(fields.String())
+    eligible_positions = ScalarList(fields.String())
     age = fields.Integer(allow_none=True)
     injury_status = fields.String(allow_none=True)
     base_value = fields.Integer()
@@ -23,10 +23,10 @@ class PlayerSchema(ApiSchema):
     overall_rank = fields.Integer(metadata={"description": "0 when unranked."})
     position_rank = fields.Integer(metadata={"description": "0 when unranked."})
     # The keys are explicit because the camelCase conversion would produce "trend30D".
-    trend_30d = fields.List(
+    trend_30d = ScalarList(
         fields.Integer(), data_key="trend30d", metadata={"description": TREND_DESCRIPTION}
     )
-    dynasty_trend_30d = fields.List(
+    dynasty_trend_30d = ScalarList(
         fields.Integer(), data_key="dynastyTrend30d", metadata={"description": TREND_DESCRIPTION}
     )
     provider_ids = fields.Dict(keys=fields.String(), values=fields.String())

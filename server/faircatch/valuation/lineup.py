@@ -27,10 +27,20 @@ class RosterAsset:
 
 # The starter in each slot, in the league's slot order; None for an empty slot.
 Lineup = list[RosterAsset | None]
+# Each slot's eligible positions. As a cache key, this hashes much faster than the slots do.
+SlotPositions = tuple[tuple[str, ...], ...]
+
+
+def get_slot_positions(slots: Sequence[Slot]) -> SlotPositions:
+    return tuple(slot.eligible_positions for slot in slots)
 
 
 def build_roster_asset(
-    asset: Asset, league_format: LeagueFormat, slots: tuple[Slot, ...], *, is_reserve: bool = False
+    asset: Asset,
+    league_format: LeagueFormat,
+    slot_positions: SlotPositions,
+    *,
+    is_reserve: bool = False,
 ) -> RosterAsset:
     positions = asset.eligible_positions or (asset.position,)
     value = compute_adjusted_value(asset, league_format)
@@ -38,7 +48,7 @@ def build_roster_asset(
         id=asset.id,
         value=value,
         positions=positions,
-        slot_indexes=() if is_reserve else _list_slot_indexes(positions, slots),
+        slot_indexes=() if is_reserve else _list_slot_indexes(positions, slot_positions),
         is_reserve=is_reserve,
         age=asset.age,
         sort_key=(-value, asset.id),
@@ -91,17 +101,8 @@ def _assign_slot(player: RosterAsset, lineup: Lineup, visited_indexes: set[int])
 
 
 @lru_cache(maxsize=1024)
-def _list_slot_indexes(positions: tuple[str, ...], slots: tuple[Slot, ...]) -> tuple[int, ...]:
+def _list_slot_indexes(positions: tuple[str, ...], slots: SlotPositions) -> tuple[int, ...]:
     """Return the slots that accept `positions`: narrowest first, then the primary position's."""
-    indexes = [
-        index
-        for index, slot in enumerate(slots)
-        if any(position in slot.eligible_positions for position in positions)
-    ]
-    indexes.sort(
-        key=lambda index: (
-            len(slots[index].eligible_positions),
-            positions[0] not in slots[index].eligible_positions,
-        )
-    )
+    indexes = [index for index, slot in enumerate(slots) if not set(slot).isdisjoint(positions)]
+    indexes.sort(key=lambda index: (len(slots[index]), positions[0] not in slots[index]))
     return tuple(indexes)

@@ -8,6 +8,7 @@ from faircatch.valuation.lineup import (
     RosterAsset,
     build_roster_asset,
     find_best_lineup,
+    get_slot_positions,
     sort_by_value,
     sum_values,
 )
@@ -46,9 +47,10 @@ def is_pick(asset: RosterAsset) -> bool:
 
 
 def build_roster(team: TeamSnapshot, snapshot: LeagueSnapshot) -> Roster:
+    slot_positions = get_slot_positions(snapshot.slots)
     assets = (
         build_roster_asset(
-            asset, snapshot.format, snapshot.slots, is_reserve=asset.id in team.reserve_ids
+            asset, snapshot.format, slot_positions, is_reserve=asset.id in team.reserve_ids
         )
         for asset in team.players + team.picks
     )

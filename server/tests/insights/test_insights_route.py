@@ -8,6 +8,7 @@ from faircatch.database import db
 from faircatch.insights import storage
 from faircatch.insights.models import StoredInsights
 from faircatch.leagues.models import League
+from faircatch.leagues.tasks import rerank_leagues
 from tests.leagues.factories import build_team, create_league
 from tests.players.factories import store_players
 
@@ -160,3 +161,17 @@ def test_stored_insights_are_not_found_for_another_user(client, create_client, c
     response = create_client(create_user()).get(f"/leagues/{league.id}/insights")
 
     assert response.status_code == 404
+
+
+def test_insights_are_ready_before_the_first_request_after_a_value_refresh(
+    client, league, players, monkeypatch
+):
+    path = f"/leagues/{league.id}/insights"
+    previous_value = client.get(path).json["teams"][0]["starterValue"]
+    players["WR:5000"].base_value = 9000
+    store_players([players["WR:5000"]])
+
+    rerank_leagues.delay("NFL")
+    monkeypatch.delattr("faircatch.insights.storage.compute_insights")
+
+    assert client.get(path).json["teams"][0]["starterValue"] == 10_000 != previous_value

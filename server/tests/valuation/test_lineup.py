@@ -1,7 +1,12 @@
 from hypothesis import given
 from hypothesis import strategies as st
 
-from faircatch.valuation.lineup import build_roster_asset, find_best_lineup, sum_values
+from faircatch.valuation.lineup import (
+    build_roster_asset,
+    find_best_lineup,
+    get_slot_positions,
+    sum_values,
+)
 from faircatch.valuation.types import Asset, Slot, Sport
 from tests.valuation.factories import DYNASTY_FORMAT, analyze_rosters
 
@@ -17,7 +22,7 @@ def build_players(entries, slots):
         build_roster_asset(
             Asset(str(index), Sport.MLB, "Player", positions[0], positions, base_value=value),
             DYNASTY_FORMAT,
-            tuple(slots),
+            get_slot_positions(slots),
         )
         for index, (positions, value) in enumerate(entries)
     ]
