@@ -1,3 +1,4 @@
+import { releaseUrls } from '../app.json';
 import { reportError } from '../src/services/reportError';
 import { requireHttps } from '../src/services/requireHttps';
 
@@ -45,11 +46,13 @@ describe('a crash report', () => {
 });
 
 describe('requireHttps', () => {
-  it('returns an HTTPS address', () => {
-    expect(requireHttps('https://example.com')).toBe('https://example.com');
+  it('accepts the addresses in app.json', () => {
+    expect(requireHttps(releaseUrls)).toEqual(releaseUrls);
   });
 
-  it.each(['http://example.com', 'example.com', ''])('rejects "%s"', url => {
-    expect(() => requireHttps(url)).toThrow('must start with https://');
+  it.each(['http://example.com', 'example.com', ''])('rejects "%s"', apiUrl => {
+    expect(() => requireHttps({ ...releaseUrls, apiUrl })).toThrow(
+      'must start with https://',
+    );
   });
 });

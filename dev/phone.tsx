@@ -11,9 +11,10 @@ import {
 import App from '../App';
 import { name as appName } from '../app.json';
 import type { PurchaseResult } from '../src/services/billing/types';
-import { deviceServices } from '../src/services/deviceServices';
+import { createDeviceServices } from '../src/services/deviceServices';
 import type { Services } from '../src/services/types';
 import { createFakeBilling } from './billing.fake';
+import { createDevUrls } from './createDevUrls';
 
 interface SourceCodeModule extends TurboModule {
   getConstants(): { scriptURL: string };
@@ -43,8 +44,7 @@ const { scriptURL } =
 const metroHost = scriptURL.match(/^https?:\/\/([^:/]+)/)?.[1] ?? 'localhost';
 
 const services: Services = {
-  ...deviceServices,
-  apiUrl: `http://${metroHost}:${API_PORT}`,
+  ...createDeviceServices(createDevUrls(metroHost, API_PORT)),
   billing: createFakeBilling(() => purchaseOutcome),
 };
 

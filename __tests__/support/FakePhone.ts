@@ -14,6 +14,8 @@ export class FakePhone {
 
   readonly services = {
     apiUrl: '',
+    termsUrl: 'https://example.com/terms',
+    privacyPolicyUrl: 'https://example.com/privacy',
     appVersion: '1.0.0',
     region: 'US',
     billing: createFakeBilling(() => this.purchaseOutcome),

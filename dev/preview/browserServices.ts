@@ -2,6 +2,7 @@ import { version } from '../../package.json';
 import type { PurchaseResult } from '../../src/services/billing/types';
 import type { Services } from '../../src/services/types';
 import { createFakeBilling } from '../billing.fake';
+import { createDevUrls } from '../createDevUrls';
 
 const TOKEN_KEY = 'keychain';
 const PURCHASE_OUTCOME_KEY = 'fakePurchaseOutcome';
@@ -16,7 +17,7 @@ function listen<Name extends keyof WindowEventMap>(
 }
 
 export const browserServices: Services = {
-  apiUrl: `http://${location.hostname}:${document.body.dataset.apiPort}`,
+  ...createDevUrls(location.hostname, Number(document.body.dataset.apiPort)),
   appVersion: version,
   region: navigator.language.split('-')[1] ?? 'US',
   billing: createFakeBilling(

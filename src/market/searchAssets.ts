@@ -10,7 +10,7 @@ export interface AssetFilter {
   position: string | null;
 }
 
-const searchTextByPlayer = new WeakMap<Player, string>();
+const searchTextsByList = new WeakMap<RankedAsset[], string[]>();
 
 function splitWords(text: string): string[] {
   const plainText = text.normalize('NFD').replace(COMBINING_MARKS, '');
@@ -21,20 +21,25 @@ function splitWords(text: string): string[] {
  * Joins the name from each of its words to its end, so that a query matches
  * with or without separators: "A.J. Brown" gives " ajbrown jbrown brown phi".
  */
-function getSearchText(player: Player): string {
-  let searchText = searchTextByPlayer.get(player);
-  if (searchText === undefined) {
-    const words = splitWords(player.name);
-    const suffixes = words.map((_, index) => words.slice(index).join(''));
-    searchText = ` ${suffixes.join(' ')} ${player.team?.toLowerCase() ?? ''}`;
-    searchTextByPlayer.set(player, searchText);
+function createSearchText({ name, team }: Player): string {
+  const words = splitWords(name);
+  const suffixes = words.map((_, index) => words.slice(index).join(''));
+  return ['', ...suffixes, team?.toLowerCase() ?? ''].join(' ');
+}
+
+/** One array per list, so that a keystroke reads memory in sequence. */
+function getSearchTexts(assets: RankedAsset[]): string[] {
+  let searchTexts = searchTextsByList.get(assets);
+  if (!searchTexts) {
+    searchTexts = assets.map(asset => createSearchText(asset.player));
+    searchTextsByList.set(assets, searchTexts);
   }
-  return searchText;
+  return searchTexts;
 }
 
 /** Builds the search texts ahead of the first keystroke. */
 export function prepareSearch(assets: RankedAsset[]): void {
-  assets.forEach(asset => getSearchText(asset.player));
+  getSearchTexts(assets);
 }
 
 /** Keeps the assets in which every query word starts a name part or the team. */
@@ -46,18 +51,13 @@ export function searchAssets(
   if (words.length === 0 && query.trim() !== '') {
     return [];
   }
-  const positionMatches =
-    position === null
-      ? assets
-      : assets.filter(
-          ({ player }) =>
-            player.position === position ||
-            player.eligiblePositions.includes(position),
-        );
-  return words.reduce((matches, word) => {
-    const wordStart = ` ${word}`;
-    return matches.filter(({ player }) =>
-      getSearchText(player).includes(wordStart),
-    );
-  }, positionMatches);
+  const searchTexts = getSearchTexts(assets);
+  const wordStarts = words.map(word => ` ${word}`);
+  return assets.filter(
+    (asset, index) =>
+      wordStarts.every(wordStart => searchTexts[index]?.includes(wordStart)) &&
+      (position === null ||
+        asset.player.position === position ||
+        asset.player.eligiblePositions.includes(position)),
+  );
 }

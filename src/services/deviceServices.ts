@@ -11,12 +11,15 @@ import { getVersion } from 'react-native-device-info';
 import * as Keychain from 'react-native-keychain';
 import { getCountry } from 'react-native-localize';
 
-import { API_URL } from '../config';
 import NativeStoreBilling from '../specs/NativeStoreBilling';
 import { createStoreBilling } from './billing/storeBilling';
 import { redactError } from './reportError';
-import { requireHttps } from './requireHttps';
-import type { CrashReporter, Services, TokenStorage } from './types';
+import type {
+  CrashReporter,
+  Services,
+  ServiceUrls,
+  TokenStorage,
+} from './types';
 
 const KEYCHAIN_OPTIONS = { service: 'app.faircatch.session' };
 
@@ -56,29 +59,33 @@ const crashReporter: CrashReporter = {
 // The default reachability probe contacts a third party.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-export const deviceServices: Services = {
-  apiUrl: requireHttps(API_URL),
-  appVersion: getVersion(),
-  region: getCountry(),
-  billing: createStoreBilling(NativeStoreBilling),
-  crashReporter,
-  keyValueStorage: createAsyncStorage('faircatch'),
-  networkStatus: {
-    subscribe: listener =>
-      NetInfo.addEventListener(state => listener(state.isConnected !== false)),
-  },
-  tokenStorage,
-  copyText: text => Clipboard.setString(text),
-  async shareText(message) {
-    await Share.share({ message });
-  },
-  openUrl: url => Linking.openURL(url),
-  subscribeToLinks(listener) {
-    // A link that launches the app is not delivered as an event.
-    Linking.getInitialURL().then(url => url && listener(url));
-    const subscription = Linking.addEventListener('url', ({ url }) =>
-      listener(url),
-    );
-    return () => subscription.remove();
-  },
-};
+export function createDeviceServices(urls: ServiceUrls): Services {
+  return {
+    ...urls,
+    appVersion: getVersion(),
+    region: getCountry(),
+    billing: createStoreBilling(NativeStoreBilling),
+    crashReporter,
+    keyValueStorage: createAsyncStorage('faircatch'),
+    networkStatus: {
+      subscribe: listener =>
+        NetInfo.addEventListener(state =>
+          listener(state.isConnected !== false),
+        ),
+    },
+    tokenStorage,
+    copyText: text => Clipboard.setString(text),
+    async shareText(message) {
+      await Share.share({ message });
+    },
+    openUrl: url => Linking.openURL(url),
+    subscribeToLinks(listener) {
+      // A link that launches the app is not delivered as an event.
+      Linking.getInitialURL().then(url => url && listener(url));
+      const subscription = Linking.addEventListener('url', ({ url }) =>
+        listener(url),
+      );
+      return () => subscription.remove();
+    },
+  };
+}

@@ -1,7 +1,13 @@
-/** Returns `url`, or throws when tokens sent to it would not be encrypted. */
-export function requireHttps(url: string): string {
-  if (!url.startsWith('https://')) {
-    throw new Error(`API_URL must start with https://, but it is "${url}".`);
+import type { ServiceUrls } from './types';
+
+/** Returns `urls`, or throws when one is missing or would not be encrypted. */
+export function requireHttps(urls: ServiceUrls): ServiceUrls {
+  for (const [name, url] of Object.entries(urls)) {
+    if (!url.startsWith('https://')) {
+      throw new Error(
+        `releaseUrls.${name} in app.json must start with https://, but it is "${url}".`,
+      );
+    }
   }
-  return url;
+  return urls;
 }

@@ -23,9 +23,14 @@ export interface CrashReporter {
   recordError(error: Error): void;
 }
 
-/** What the app needs from its platform. Each entry point passes its own. */
-export interface Services {
+export type ServiceUrls = {
   apiUrl: string;
+  termsUrl: string;
+  privacyPolicyUrl: string;
+};
+
+/** What the app needs from its platform. Each entry point passes its own. */
+export interface Services extends ServiceUrls {
   appVersion: string;
   /** The ISO 3166 code of the device's region. */
   region: string;

@@ -17,7 +17,7 @@ function computePastValue(
   return computeAdjustedValue(pastPlayer, format);
 }
 
-export function countTrendDays(player: Player): number {
+function countTrendDays(player: Player): number {
   return Math.max(player.trend30d.length, player.dynastyTrend30d.length);
 }
 

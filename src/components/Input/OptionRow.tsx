@@ -1,10 +1,10 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { colors } from '../../theme/tokens';
-import AppText from '../Text/AppText';
+import TitledText from '../Text/TitledText';
 
 interface OptionRowProps {
   label: string;
@@ -35,14 +35,7 @@ export default function OptionRow({
       className={`min-h-[52px] flex-row items-center gap-3 rounded-2xl border px-4 py-3 active:opacity-80 ${surfaceClass}`}
     >
       <Icon size={20} color={isSelected ? colors.violet : colors.secondary} />
-      <View className="flex-1">
-        <AppText variant="strong">{label}</AppText>
-        {detail ? (
-          <AppText variant="caption" tone="secondary">
-            {detail}
-          </AppText>
-        ) : null}
-      </View>
+      <TitledText title={label} detail={detail} />
       {children}
     </Pressable>
   );

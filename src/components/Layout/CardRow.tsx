@@ -2,11 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { colors } from '../../theme/tokens';
 import type { Tone } from '../../theme/tones';
-import AppText from '../Text/AppText';
+import TitledText from '../Text/TitledText';
 import IconTile from './IconTile';
 import SwipeToDelete from './SwipeToDelete';
 
@@ -44,16 +44,7 @@ export default function CardRow({
       className="min-h-16 flex-row items-center gap-3 rounded-2xl border border-divider bg-card p-3 active:bg-row"
     >
       {icon && <IconTile icon={icon} tone={iconTone} />}
-      <View className="flex-1 gap-0.5">
-        <AppText variant="strong" numberOfLines={2}>
-          {title}
-        </AppText>
-        {detail ? (
-          <AppText variant="caption" tone="secondary" numberOfLines={2}>
-            {detail}
-          </AppText>
-        ) : null}
-      </View>
+      <TitledText title={title} detail={detail} />
       {children}
     </Pressable>
   );

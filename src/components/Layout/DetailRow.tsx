@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { colors } from '../../theme/tokens';
-import AppText from '../Text/AppText';
+import TitledText from '../Text/TitledText';
 
 interface DetailRowProps {
   title: string;
@@ -23,14 +23,7 @@ export default function DetailRow({
   return (
     <View className="flex-row gap-3 border-t border-divider pt-2.5">
       {Icon && <Icon size={18} color={colors.violet} />}
-      <View className="flex-1 gap-0.5">
-        <AppText variant="strong">{title}</AppText>
-        {detail ? (
-          <AppText variant="caption" tone="secondary">
-            {detail}
-          </AppText>
-        ) : null}
-      </View>
+      <TitledText title={title} detail={detail} />
       {children}
     </View>
   );

@@ -15,6 +15,7 @@ import Card from '../Layout/Card';
 import AssetValue from '../Player/AssetValue';
 import PositionBadge from '../Player/PositionBadge';
 import AppText from '../Text/AppText';
+import TitledText from '../Text/TitledText';
 
 interface EvenItOutCardProps {
   draft: ResolvedDraft;
@@ -58,16 +59,13 @@ export default function EvenItOutCard({ draft, changes }: EvenItOutCardProps) {
             )}
             <View className="flex-row items-center gap-2.5">
               <PositionBadge position={player.position} />
-              <View className="flex-1">
-                <AppText variant="strong" numberOfLines={1}>
-                  {player.name}
-                </AppText>
-                <AppText variant="caption" tone="secondary">
-                  {t(change.isFair ? 'balancing.fair' : 'balancing.closer', {
-                    gap: formatGap(change.gap),
-                  })}
-                </AppText>
-              </View>
+              <TitledText
+                title={player.name}
+                detail={t(
+                  change.isFair ? 'balancing.fair' : 'balancing.closer',
+                  { gap: formatGap(change.gap) },
+                )}
+              />
               <AssetValue value={computeAdjustedValue(player, market.format)} />
               <IconButton
                 icon={change.type === 'add' ? Plus : Minus}

@@ -7,8 +7,8 @@ import { View } from 'react-native';
 
 import Badge from '../../components/Feedback/Badge';
 import IconTile from '../../components/Layout/IconTile';
-import AppText from '../../components/Text/AppText';
 import Headline from '../../components/Text/Headline';
+import TitledText from '../../components/Text/TitledText';
 
 const BENEFITS = [
   { kind: 'breakdown', icon: Scale },
@@ -30,12 +30,10 @@ export default function ProBenefits() {
       {BENEFITS.map(({ kind, icon }) => (
         <View key={kind} accessible className="flex-row items-center gap-3">
           <IconTile icon={icon} tone="gold" />
-          <View className="flex-1">
-            <AppText variant="strong">{t(`reports.titles.${kind}`)}</AppText>
-            <AppText variant="caption" tone="secondary">
-              {t(`reports.promises.${kind}`)}
-            </AppText>
-          </View>
+          <TitledText
+            title={t(`reports.titles.${kind}`)}
+            detail={t(`reports.promises.${kind}`)}
+          />
         </View>
       ))}
     </View>
