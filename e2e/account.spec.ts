@@ -89,6 +89,7 @@ test('deleting the account signs a second phone out', async ({
   await phone.tapRow(TRADE_TITLE);
   await user.send('DELETE', '/account');
 
+  await expect(phone.getText(/^You were signed out/)).toBeVisible();
   await expect(phone.getText(EMPTY_HOME_TITLE)).toBeVisible();
   await expect.poll(() => phone.readStorage()).not.toContain(user.email);
 });
@@ -122,4 +123,24 @@ test('a token refresh that cannot reach the server keeps the session', async ({
   await restoreRequests();
   await phone.launch();
   await expect(phone.getRow(TRADE_TITLE)).toBeVisible();
+});
+
+test('five wrong codes lock the address', async ({ phone, request }) => {
+  const email = createEmail();
+  const codeField = phone.getField('Sign-in code');
+  await phone.launch();
+  await phone.tap('Account');
+  await phone.tap('Sign in');
+  await phone.getField('E-mail').fill(email);
+  const code = await receiveCode(request, email, () => phone.tap('Send code'));
+  for (let attemptCount = 0; attemptCount < 5; attemptCount += 1) {
+    await expect(codeField).toHaveValue('');
+    await codeField.fill(code === '000000' ? '111111' : '000000');
+    await expect(phone.page.getByRole('alert')).toBeVisible();
+  }
+  await codeField.fill(code);
+
+  await expect(
+    phone.getText(/^Too many wrong codes\. Try again at/),
+  ).toBeVisible();
 });

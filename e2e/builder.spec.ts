@@ -172,3 +172,12 @@ test('search ignores punctuation and filters by position', async ({
     "Player card: Ja'Marr Chase",
   );
 });
+
+test('the card of a player in the trade removes him', async ({ phone }) => {
+  await phone.launch();
+  await phone.buildTrade(['Malik Nabers'], []);
+  await phone.tapRow('Malik Nabers');
+  await phone.tap('Remove from trade');
+
+  await expect(phone.getColumn('Team 1')).toContainText('gives nothing yet');
+});

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
-import { holdRequests } from './support/requests';
+import { holdRequests, holdResponse } from './support/requests';
 import { SAMPLE_LEAGUES } from './support/sampleLeagues';
 
 const YAHOO_ATTRIBUTION = 'Fantasy data provided by Yahoo Fantasy';
@@ -186,4 +186,23 @@ test('a manual league is ranked once a roster is filled in', async ({
   await phone.tap('Back');
   await phone.tap('1. Blitz Brigade');
   await expect(phone.getByTestId('lineup')).toContainText('Bijan Robinson');
+});
+
+test('a league list that was requested before an import does not hide the new league', async ({
+  page,
+  phone,
+  user,
+}) => {
+  const releaseResponse = await holdResponse(page, '/leagues');
+  await phone.launch(user.tokens);
+  await phone.tap('See all: Your leagues');
+  await phone.tap('Import');
+  await phone.getField(/^League ID/).fill(SAMPLE_LEAGUES.redraft.externalId);
+  await phone.tap('Import league');
+  await expect(phone.getText('Which team is yours?')).toBeVisible();
+  releaseResponse();
+  await phone.waitForRecord('user/leagues');
+
+  await phone.choose('Gridiron Gang');
+  await expect(phone.getByTestId('power-rankings')).toBeVisible();
 });

@@ -77,7 +77,7 @@ test('share gives the teams, assets, verdict, format and date as text', async ({
         'Team 1 gets Drake London (4,300)',
         'Team 2 gets Malik Nabers (4,000)',
         '',
-        `NFL Dynasty · 1QB · PPR · ${formatDate(new Date())} · Fair Catch`,
+        `Dynasty · 1QB · PPR · ${formatDate(new Date())} · Fair Catch`,
       ].join('\n'),
     ]);
 });

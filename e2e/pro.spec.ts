@@ -247,3 +247,20 @@ test('a report that could not be requested succeeds on Retry, for one use', asyn
   await expect(phone.getByTestId('report')).toBeVisible();
   await expect(phone.getText('149 AI uses left')).toBeVisible();
 });
+
+test("a report's trades cannot be opened after my team has changed", async ({
+  phone,
+  user,
+}) => {
+  const league = await launchProLeague(phone, user, 'My team');
+  await phone.tapRow('Advisor');
+  await expect(phone.getButton('Open in builder').first()).toBeVisible();
+  await user.send('PATCH', `/leagues/${league.id}`, {
+    myTeamId: league.teams[2].id,
+  });
+
+  await expect(
+    phone.getText(/this trade is no longer possible/).first(),
+  ).toBeVisible();
+  await expect(phone.getButton('Open in builder')).toHaveCount(0);
+});

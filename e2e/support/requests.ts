@@ -13,20 +13,46 @@ export function recordRequests(page: Page, pathPrefix: string): string[] {
   return requests;
 }
 
+function createLatch(): { release: () => void; released: Promise<void> } {
+  let release!: () => void;
+  const released = new Promise<void>(resolve => {
+    release = resolve;
+  });
+  return { release, released };
+}
+
+/**
+ * Sends the next request that matches `pathGlob`, and delays its response until
+ * the returned function is called.
+ */
+export async function holdResponse(
+  page: Page,
+  pathGlob: string,
+): Promise<() => void> {
+  const { release, released } = createLatch();
+  await page.route(
+    API_URL + pathGlob,
+    async route => {
+      const response = await route.fetch();
+      await released;
+      await route.fulfill({ response });
+    },
+    { times: 1 },
+  );
+  return release;
+}
+
 /** Delays the API requests that match `pathGlob` until the returned function is called. */
 export async function holdRequests(
   page: Page,
   pathGlob: string,
 ): Promise<() => void> {
-  let releaseRequests!: () => void;
-  const release = new Promise<void>(resolve => {
-    releaseRequests = resolve;
-  });
+  const { release, released } = createLatch();
   await page.route(API_URL + pathGlob, async route => {
-    await release;
+    await released;
     await route.fallback();
   });
-  return releaseRequests;
+  return release;
 }
 
 /** Fails the API requests that match `pathGlob` until the returned function is called. */

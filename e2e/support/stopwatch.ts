@@ -20,6 +20,7 @@ function startStopwatch({
   absentSelector,
   isLaunch,
 }: ExpectedResult & { isLaunch: boolean }): void {
+  const timeoutMs = 30_000;
   let actionTime: number | undefined;
   for (const type of ['click', 'input']) {
     window.addEventListener(type, event => (actionTime ??= event.timeStamp), {
@@ -44,7 +45,12 @@ function startStopwatch({
       element.textContent?.includes(text),
     ) && !(absentSelector && listVisible(absentSelector).length > 0);
 
-  (window as TimedWindow).elapsedMs = new Promise(resolve => {
+  (window as TimedWindow).elapsedMs = new Promise((resolve, reject) => {
+    setTimeout(
+      () =>
+        reject(new Error(`${selector} was not shown within ${timeoutMs} ms.`)),
+      timeoutMs,
+    );
     requestAnimationFrame(function checkFrame() {
       const startTime = getStartTime();
       if (startTime !== undefined && isShown()) {
