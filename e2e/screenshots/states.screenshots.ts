@@ -1,15 +1,16 @@
 import type { Page } from '@playwright/test';
 
+import type { League, PlayerList } from '../../src/store/api/types';
 import { expect } from '../support/fixtures';
 import { SAMPLE_LEAGUES } from '../support/sampleLeagues';
 import { API_URL } from '../support/servers';
 import { FULL_LENGTH, test } from './capture';
 
 /** Edits the real response at `pathGlob`, for states that the sample data lacks. */
-async function editResponse(
+async function editResponse<Body>(
   page: Page,
   pathGlob: string,
-  edit: (body) => void,
+  edit: (body: Body) => void,
 ) {
   await page.route(API_URL + pathGlob, async route => {
     const response = await route.fetch();
@@ -24,7 +25,7 @@ test('baseball in season, on old values without a trend', async ({
   phone,
   capture,
 }) => {
-  await editResponse(page, '/players?sport=MLB', list => {
+  await editResponse<PlayerList>(page, '/players?sport=MLB', list => {
     list.updatedAt = new Date(Date.now() - 3 * 86_400_000).toISOString();
     for (const player of list.players) {
       player.rosValue = Math.round(player.baseValue * 0.9);
@@ -53,7 +54,11 @@ test('a league that is syncing, and a player who has moved', async ({
   capture,
 }) => {
   const league = await user.importLeague(SAMPLE_LEAGUES.redraft);
-  await editResponse(page, '/leagues/*', body => (body.isSyncing = true));
+  await editResponse<League>(
+    page,
+    '/leagues/*',
+    body => (body.isSyncing = true),
+  );
   await phone.launch(user.tokens);
   await phone.openLeague(league.name, 'Trade ideas');
   await capture('insights-syncing');
@@ -65,7 +70,7 @@ test('a league that is syncing, and a player who has moved', async ({
   await capture('builder-add-league-team');
   await phone.tap('Close');
 
-  await editResponse(
+  await editResponse<League>(
     page,
     '/leagues/*',
     body => (body.teams[0].playerIds = []),
@@ -79,8 +84,8 @@ test('a league that is syncing, and a player who has moved', async ({
 });
 
 test('a crash', async ({ page, phone, capture }) => {
-  await editResponse(page, '/players?sport=NFL', list =>
-    list.players.forEach(player => delete player.trend30d),
+  await editResponse<PlayerList>(page, '/players?sport=NFL', list =>
+    list.players.forEach(player => Reflect.deleteProperty(player, 'trend30d')),
   );
   await phone.launch();
   await phone.tap('Rankings');

@@ -85,18 +85,29 @@ export function findOwner(league: League, assetId: string): Team | undefined {
   return league.teams.find(team => getTeamAssetIds(team).includes(assetId));
 }
 
-/** What a team can give: its roster and picks in a league, otherwise anyone. */
+/**
+ * The assets that a team can give. In a league those are its roster and picks;
+ * where the league has no record of picks, any generic pick is allowed.
+ */
 export function getTradableAssets(
   market: Market,
   teamKey: string,
 ): RankedAsset[] {
-  if (!market.league) {
-    return market.rankedAssets;
+  const { league, rankedAssets } = market;
+  if (!league) {
+    return rankedAssets;
   }
-  const team = findTeam(market.league, teamKey);
-  return team
-    ? getAssets(market, getTeamAssetIds(team)).sort(compareByValue)
-    : [];
+  const team = findTeam(league, teamKey);
+  const ownedAssets = team ? getAssets(market, getTeamAssetIds(team)) : [];
+  const genericPicks = hasOwnedPicks(league)
+    ? []
+    : rankedAssets.filter(asset => isPick(asset.player));
+  return [...ownedAssets, ...genericPicks].sort(compareByValue);
+}
+
+/** False for Yahoo and manual leagues, which do not say who owns each pick. */
+export function hasOwnedPicks(league: League): boolean {
+  return league.isSyncing || league.teams.some(team => team.pickIds.length > 0);
 }
 
 export function isOutdated(updatedAt: string, now: Date): boolean {

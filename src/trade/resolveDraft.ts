@@ -1,5 +1,10 @@
 import { t } from '../i18n';
-import { findTeam, getTeamAssetIds, type Market } from '../market/market';
+import {
+  findOwner,
+  findTeam,
+  hasOwnedPicks,
+  type Market,
+} from '../market/market';
 import { isPick } from '../valuation/positions';
 import type { RankedAsset } from '../valuation/rankAssets';
 import { findTradeProblem, type TradeProblem } from '../valuation/tradeProblem';
@@ -73,7 +78,7 @@ function resolveAsset(asset: DraftAsset, market: Market): ResolvedAsset {
   const { league } = market;
   const ranked =
     findMarketAsset(market, asset) ?? createUnlistedAsset(asset, market);
-  const team = league && findTeam(league, asset.fromTeamKey);
+  const hasOwner = !isPick(asset) || (league !== null && hasOwnedPicks(league));
   return {
     ...asset,
     ...ranked,
@@ -81,7 +86,8 @@ function resolveAsset(asset: DraftAsset, market: Market): ResolvedAsset {
     marketId: ranked.player.id,
     hasMoved:
       league !== null &&
-      !(team && getTeamAssetIds(team).includes(asset.playerId)),
+      hasOwner &&
+      findOwner(league, asset.playerId)?.id !== asset.fromTeamKey,
   };
 }
 

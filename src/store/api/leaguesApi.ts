@@ -108,7 +108,9 @@ function useLeagueMutation<Input>(
   const { api, queryClient } = useRuntime();
   return useMutation({
     mutationFn: input => send(api, input),
-    onSuccess(league) {
+    async onSuccess(league) {
+      // Invalidation does not restart a first fetch, whose answer would lack this league.
+      await queryClient.cancelQueries({ queryKey: queryKeys.leagues });
       invalidateQueries(queryClient, LEAGUE_QUERY_KEYS);
       queryClient.setQueryData(queryKeys.league(league.id), league);
     },
