@@ -72,7 +72,8 @@ def format_asset_clause(assets: Sequence[AssetFacts], verb: str) -> str:
 
 
 def name_with_rank(player: AssetFacts) -> str:
-    if player.position_rank is None:
+    # A two-way player is ranked as a DH, which would mislead where he is named as a pitcher.
+    if player.position_rank is None or player.position == "DH":
         return player.name
     if player.position in NFL_POSITIONS:
         return f"{player.name} ({player.position}{player.position_rank})"
@@ -95,4 +96,4 @@ def format_record(team: TeamFacts) -> str | None:
     record = team.record
     if not record.wins + record.losses + record.ties:
         return None
-    return f"{record.wins}-{record.losses}" + (f"-{record.ties}" if record.ties else "")
+    return f"{record.wins}–{record.losses}" + (f"–{record.ties}" if record.ties else "")

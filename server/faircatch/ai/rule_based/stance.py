@@ -41,8 +41,8 @@ def describe_standing(facts: AdvisorFacts) -> str:
     )
     values = "On this season’s values, your" if setting.keeps_players else "Your"
     return join_sentences(
-        f"{values} lineup ranks {format_ordinal(team.season_rank)} of {setting.team_count} at "
-        f"{team.season_starter_value:,}, {comparison} {rival.team_name}.",
+        f"{values} lineup ranks {format_ordinal(team.season_rank)} of {setting.team_count}. It "
+        f"is worth {team.season_starter_value:,}, which is {comparison} {rival.team_name}.",
         _describe_record(facts),
         _describe_future(facts) if setting.keeps_players else None,
     )
@@ -78,7 +78,10 @@ def describe_strategy(facts: AdvisorFacts) -> str:
 
 
 def _describe_surplus(team: TeamFacts) -> str:
-    sources = [f"your surplus {locate_position(group.position)}" for group in team.list_strengths()]
+    deep_groups = [
+        group for group in team.list_strengths() if group.has_depth and group.best_backup
+    ]
+    sources = [f"your surplus {locate_position(group.position)}" for group in deep_groups]
     sources = (["picks"] if team.pick_value else []) + sources[:1]
     return f"Pay for upgrades with {join_words(sources or ['bench depth'], 'or')}."
 

@@ -58,7 +58,7 @@ def _describe_best_asset(facts: BreakdownFacts) -> str | None:
         return f"The top pieces, {list_assets([best, next_best])}, are level at {best.value:,}."
     opening = (
         f"{start_sentence(side, 'get')} the best piece in the deal: {name_asset(best)} at "
-        f"{best.value:,}, {best.value - next_best.value:,} clear of {name_asset(next_best)}."
+        f"{best.value:,}, ahead of {name_asset(next_best)} by {best.value - next_best.value:,}."
     )
     if side.net_value < 0 and facts.verdict is not Verdict.FAIR:
         pronoun, _ = get_pronouns(side)
