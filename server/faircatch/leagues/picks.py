@@ -1,13 +1,14 @@
 """A league's own draft picks as assets."""
 
-from uuid import uuid5
+from functools import lru_cache
+from uuid import UUID, uuid5
 
 from faircatch.database import get_utc_now
 from faircatch.leagues.models import League, Team
 from faircatch.players.catalog import PlayerCatalog
 from faircatch.players.picks import PickTier, get_next_draft_season
 from faircatch.providers.types import ProviderPick
-from faircatch.valuation.types import PICK_POSITION, Asset, LeagueType, Sport
+from faircatch.valuation.types import PICK_ID_PREFIX, PICK_POSITION, Asset, LeagueType, Sport
 
 TIERS_STRONGEST_FIRST = (PickTier.LATE, PickTier.MID, PickTier.EARLY)
 ORDINAL_SUFFIXES = {1: "st", 2: "nd", 3: "rd"}
@@ -36,16 +37,21 @@ def build_pick_asset(
     # A league of a past season still lists picks that were used long ago.
     is_expired = pick.season < get_utc_now().year
     generic_pick = None if is_expired else catalog.get_generic_pick(pick.season, pick.round, tier)
-    origin_id = uuid5(league.id, pick.original_team_external_id)
+    origin_id = _hash_team(league.id, pick.original_team_external_id)
     tier_label = f" {tier.capitalize()}" if generic_pick and _is_next_draft(pick, catalog) else ""
     asset = Asset(
-        id=f"pick:{pick.season}:{pick.round}:{origin_id}",
+        id=f"{PICK_ID_PREFIX}{pick.season}:{pick.round}:{origin_id}",
         sport=Sport.NFL,
         name=f"{pick.season}{tier_label} {_format_ordinal(pick.round)}",
         position=PICK_POSITION,
         dynasty_value=generic_pick.dynasty_value if generic_pick else 0,
     )
     return asset, generic_pick
+
+
+@lru_cache(maxsize=1024)
+def _hash_team(league_id: UUID, team_external_id: str) -> str:
+    return str(uuid5(league_id, team_external_id))
 
 
 def _is_next_draft(pick: ProviderPick, catalog: PlayerCatalog) -> bool:

@@ -4,7 +4,7 @@ from datetime import date
 from enum import StrEnum
 
 from faircatch.players.curves import compute_dynasty_value
-from faircatch.valuation.types import PICK_POSITION, Asset, Sport
+from faircatch.valuation.types import PICK_ID_PREFIX, PICK_POSITION, Asset, Sport
 
 
 class PickTier(StrEnum):
@@ -34,7 +34,8 @@ def get_next_draft_season(today: date) -> int:
 
 def get_pick_id(season: int, round_number: int, tier: PickTier | None = None) -> str:
     """Return a generic pick's asset ID. Only picks of the next draft have a `tier`."""
-    return f"pick:{season}:{round_number}:{tier}" if tier else f"pick:{season}:{round_number}"
+    round_id = f"{PICK_ID_PREFIX}{season}:{round_number}"
+    return f"{round_id}:{tier}" if tier else round_id
 
 
 def get_equivalent_pick_id(

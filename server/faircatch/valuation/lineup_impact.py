@@ -9,6 +9,7 @@ from faircatch.valuation.lineup import Lineup, RosterAsset, sort_by_value
 from faircatch.valuation.positions import analyze_positions
 from faircatch.valuation.power_ranking import rank_rosters
 from faircatch.valuation.roster import apply_trade, list_drops
+from faircatch.valuation.types import PICK_ID_PREFIX
 
 
 @dataclass(frozen=True, slots=True)
@@ -59,9 +60,9 @@ def compute_lineup_impact(analysis: LeagueAnalysis, moves: Sequence[AssetMove]) 
     given: defaultdict[str, list[RosterAsset]] = defaultdict(list)
     received: defaultdict[str, list[RosterAsset]] = defaultdict(list)
     for move in moves:
-        asset = _get_moved_asset(analysis, move)
-        given[move.from_team_id].append(asset)
-        received[move.to_team_id].append(asset)
+        if asset := _find_moved_asset(analysis, move):
+            given[move.from_team_id].append(asset)
+            received[move.to_team_id].append(asset)
 
     team_ids = dict.fromkeys(key for move in moves for key in (move.from_team_id, move.to_team_id))
     rosters = {team.id: analysis.teams[team.id].roster for team in snapshot.teams}
@@ -108,10 +109,14 @@ def list_emptied_slot_indexes(before: Lineup, after: Lineup) -> list[int]:
     return [index for index, starter in enumerate(after) if starter is None and before[index]]
 
 
-def _get_moved_asset(analysis: LeagueAnalysis, move: AssetMove) -> RosterAsset:
+def _find_moved_asset(analysis: LeagueAnalysis, move: AssetMove) -> RosterAsset | None:
+    """Return None for a generic pick, which a league without owned picks trades instead."""
     for team_id in (move.from_team_id, move.to_team_id):
         if team_id not in analysis.teams:
             raise InvalidMoveError(f"Team {team_id} is not in the league.")
+    has_owned_picks = any(team.picks for team in analysis.snapshot.teams)
+    if move.asset_id.startswith(PICK_ID_PREFIX) and not has_owned_picks:
+        return None
     asset = analysis.teams[move.from_team_id].roster.find_asset(move.asset_id)
     if asset is None:
         raise InvalidMoveError(f"Asset {move.asset_id} is not on team {move.from_team_id}.")

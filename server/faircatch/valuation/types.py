@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from enum import StrEnum
 
 PICK_POSITION = "PICK"
+PICK_ID_PREFIX = "pick:"
 MAX_TRADE_TEAM_COUNT = 6
 MAX_TRADE_ASSET_COUNT = 60
 

@@ -94,3 +94,12 @@ def test_received_picks_and_reserves_force_no_drop():
 def test_a_move_that_does_not_fit_the_league_is_refused(analysis, move):
     with pytest.raises(InvalidMoveError):
         compute_lineup_impact(analysis, [move])
+
+
+def test_a_league_without_owned_picks_accepts_a_generic_pick():
+    analysis = analyze_rosters("RB", a="RB 5000", b="RB 1000")
+    moves = [AssetMove("a:RB:5000", "a", "b"), AssetMove("pick:2028:1", "b", "a")]
+
+    impacts = compute_lineup_impact(analysis, moves)
+
+    assert [impact.lineup_delta for impact in impacts] == [-5000, 4000]
