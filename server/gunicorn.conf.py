@@ -2,6 +2,7 @@
 
 import os
 import resource
+import sys
 
 from faircatch.log_format import LOGGING_SETTINGS
 
@@ -27,3 +28,12 @@ def on_starting(_server: object) -> None:
     soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
     if soft_limit < OPEN_FILE_LIMIT:
         resource.setrlimit(resource.RLIMIT_NOFILE, (min(OPEN_FILE_LIMIT, hard_limit), hard_limit))
+
+
+# A request gives up the GIL at every query and socket write. While another thread searches for
+# trade ideas, it waits this long to get it back each time; Python's default is 5 ms.
+THREAD_SWITCH_INTERVAL_SECONDS = 0.001
+
+
+def post_worker_init(_worker: object) -> None:
+    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)

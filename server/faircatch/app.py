@@ -20,6 +20,7 @@ from faircatch.errors import ErrorSchema, register_error_handlers
 from faircatch.events import create_client_manager
 from faircatch.extensions import jwt, limiter, mail, migrate, socketio
 from faircatch.insights import routes as insight_routes
+from faircatch.json_responses import FastResponseProvider
 from faircatch.leagues import routes as league_routes
 from faircatch.players import routes as player_routes
 from faircatch.request_body import MAX_REQUEST_BYTES, register_request_body_checks
@@ -47,6 +48,7 @@ class FairCatchApi(Api):  # type: ignore[misc]
 
 def create_app(config: Config, services: Services) -> Flask:
     app = Flask("faircatch", static_folder=None)
+    app.json = FastResponseProvider(app)
     app.config.update(_build_flask_settings(config))
     app.extensions[CONFIG_KEY] = config
     app.extensions[SERVICES_KEY] = services

@@ -16,5 +16,7 @@ class StoredInsights(Model):
     )
     # Identifies the inputs that `response_json` was computed from.
     input_version: Mapped[str]
+    # A hash of those inputs' content, which a new version often leaves unchanged.
+    input_hash: Mapped[str]
     # Stored as serialized text, so that a read parses and serializes nothing.
     response_json: Mapped[str] = mapped_column(Text)

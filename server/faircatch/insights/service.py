@@ -1,6 +1,7 @@
 """Computes insights, ideas and lineup impact for a saved league."""
 
 from collections.abc import Sequence
+from threading import Lock
 from typing import Any
 
 from faircatch.database import get_utc_now
@@ -23,11 +24,16 @@ from faircatch.valuation.lineup_impact import (
     TeamImpact,
     compute_lineup_impact,
 )
+from faircatch.valuation.types import LeagueSnapshot
+
+# Searches cannot run in parallel under the GIL. Taking turns finishes each one sooner, and leaves
+# the process's quick requests competing with one busy thread instead of several.
+_search_lock = Lock()
 
 
-def compute_insights(league: League) -> dict[str, Any]:
-    """Return the input of `InsightsSchema`."""
-    analysis = analyze_league(load_league_snapshot(league))
+def compute_insights(league: League, snapshot: LeagueSnapshot) -> dict[str, Any]:
+    """Return the input of `InsightsSchema`. `snapshot` is that of `league`."""
+    analysis = analyze_league(snapshot)
     slots = analysis.snapshot.slots
     insights = {
         "league_id": league.id,
@@ -38,9 +44,11 @@ def compute_insights(league: League) -> dict[str, Any]:
     team_id = str(league.my_team_id or "")
     if status := find_blocking_status(analysis, team_id):
         return {**insights, "status": status, "ideas": [], "needed_positions": []}
+    with _search_lock:
+        ideas = find_trade_ideas(analysis, team_id)
     return {
         **insights,
-        **build_idea_list_record(league.id, find_trade_ideas(analysis, team_id)),
+        **build_idea_list_record(league.id, ideas),
         "needed_positions": list_needed_positions(analysis.teams[team_id]),
     }
 
@@ -60,7 +68,9 @@ def compute_asset_ideas(league: League, asset_id: str, *, is_outgoing: bool) -> 
     if asset.value == 0:
         return {"status": InsightsStatus.ASSET_HAS_NO_VALUE, "ideas": []}
     find_ideas = find_outgoing_ideas if is_outgoing else find_incoming_ideas
-    return build_idea_list_record(league.id, find_ideas(analysis, team_id, asset))
+    with _search_lock:
+        ideas = find_ideas(analysis, team_id, asset)
+    return build_idea_list_record(league.id, ideas)
 
 
 def compute_trade_impact(league: League, moves: Sequence[AssetMove]) -> list[TeamImpact]:

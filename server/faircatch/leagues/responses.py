@@ -28,13 +28,19 @@ def build_league_response(league: League) -> dict[str, Any]:
         for entry in (*team.players, *team.picks)
         if entry.asset.id not in catalog.listed_ids
     }
+    # Many picks share the record of one generic pick.
+    source_ids = {entry.source_id for entry in extra_entries.values() if entry.source_id}
+    records = {source_id: catalog.build_record(source_id) for source_id in source_ids}
     my_team_ranks = (team.power_rank for team in league.teams if team.id == league.my_team_id)
     return {
         **build_league_summary(league, league.team_count, next(my_team_ranks, None)),
         "slots": league.slots,
         "roster_limit": league.roster_limit,
         "teams": [_build_team(team) for team in teams],
-        "extra_assets": [_build_asset(league, entry, catalog) for entry in extra_entries.values()],
+        "extra_assets": [
+            _build_asset(league, entry, catalog, records.get(entry.source_id or "", {}))
+            for entry in extra_entries.values()
+        ],
     }
 
 
@@ -54,7 +60,9 @@ def _build_team(resolved: ResolvedTeam) -> dict[str, Any]:
     }
 
 
-def _build_asset(league: League, entry: RosterEntry, catalog: PlayerCatalog) -> dict[str, Any]:
+def _build_asset(
+    league: League, entry: RosterEntry, catalog: PlayerCatalog, source_record: dict[str, Any]
+) -> dict[str, Any]:
     record: dict[str, Any] = {
         "overall_rank": 0,
         "position_rank": 0,
@@ -62,7 +70,7 @@ def _build_asset(league: League, entry: RosterEntry, catalog: PlayerCatalog) -> 
         "dynasty_trend_30d": [],
         "provider_ids": {},
         "updated_at": catalog.updated_at or league.synced_at,
-        **(catalog.build_record(entry.source_id) if entry.source_id else {}),
+        **source_record,
         **get_field_values(entry.asset),
         "original_team_id": entry.original_team_id,
     }

@@ -224,6 +224,7 @@ def upgrade() -> None:
         "league_insights",
         sa.Column("league_id", sa.Uuid(), nullable=False),
         sa.Column("input_version", sa.String(), nullable=False),
+        sa.Column("input_hash", sa.String(), nullable=False),
         sa.Column("response_json", sa.Text(), nullable=False),
         sa.ForeignKeyConstraint(
             ["league_id"],

@@ -27,8 +27,8 @@ def run_after_computation(monkeypatch, callback):
     """Run `callback` in each request between computing the insights and storing them."""
     compute_insights = storage.compute_insights
 
-    def compute_and_call(league):
-        insights = compute_insights(league)
+    def compute_and_call(league, snapshot):
+        insights = compute_insights(league, snapshot)
         callback()
         return insights
 
@@ -175,3 +175,12 @@ def test_insights_are_ready_before_the_first_request_after_a_value_refresh(
     monkeypatch.delattr("faircatch.insights.storage.compute_insights")
 
     assert client.get(path).json["teams"][0]["starterValue"] == 10_000 != previous_value
+
+
+def test_a_new_revision_with_the_same_rosters_reuses_the_stored_insights(client, league):
+    path = f"/leagues/{league.id}"
+    computed_at = client.get(f"{path}/insights").json["computedAt"]
+
+    assert client.patch(path, json={"ppr": league.ppr}).status_code == 200
+
+    assert client.get(f"{path}/insights").json["computedAt"] == computed_at

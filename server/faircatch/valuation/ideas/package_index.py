@@ -28,6 +28,22 @@ class PackageIndex:
                     [package for _, package in entries],
                 )
 
+    def get_value_range(self, other_size: int) -> range:
+        """Return the values outside which no package of `other_size` assets is balanced."""
+        values = [
+            value
+            for size in range(1, MAX_ASSET_COUNT - other_size + 1)
+            for value in self._entries[size, other_size][0]
+        ]
+        if not values:
+            return range(0)
+        min_ratio = (100 - MAX_GAP_PERCENT) / 100
+        max_counted_value = max(values) / min_ratio
+        # Consolidation removes at most a tenth of the value, plus 1 per asset for rounding.
+        return range(
+            int(min(values) * min_ratio), int((max_counted_value + other_size) * 10 / 9) + 1
+        )
+
     def list_balanced_packages(self, other: Package) -> list[Package]:
         other_size = len(other.assets)
         min_ratio_percent = 100 - MAX_GAP_PERCENT

@@ -1,6 +1,6 @@
 """Packages: the sets of assets that one side of a trade idea can consist of."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from itertools import combinations
 from operator import attrgetter
@@ -54,18 +54,37 @@ def list_packages(
 
     With `required_asset`, which need not be in `candidates`, every package includes it.
     """
-    get_value = attrgetter("value")
-    packages = []
-    for assets in _combine_assets(candidates, required_asset):
-        value = sum(map(get_value, assets))
-        if 100 * assets[-1].value >= MIN_ASSET_SHARE_PERCENT * value:
-            packages.append(Package(tuple(assets), value, _get_main_asset(assets)))
-    return packages
+    return _build_packages(_combine_assets(candidates, required_asset))
+
+
+def list_packages_in_ranges(
+    candidates: Sequence[RosterAsset], range_by_size: Mapping[int, range]
+) -> list[Package]:
+    """Like `list_packages`, but only those whose value is in the range for their size."""
+    values = [asset.value for asset in candidates]
+    return _build_packages(
+        assets
+        for size, value_range in range_by_size.items()
+        for assets, value in zip(
+            combinations(candidates, size), map(sum, combinations(values, size)), strict=True
+        )
+        if value in value_range
+    )
 
 
 def list_packages_around(candidates: Sequence[RosterAsset], asset: RosterAsset) -> list[Package]:
     """Return the packages in which `asset` is the most valuable, so that it is never a filler."""
     return list_packages([each for each in candidates if each.value <= asset.value], asset)
+
+
+def _build_packages(asset_groups: Iterable[Sequence[RosterAsset]]) -> list[Package]:
+    get_value = attrgetter("value")
+    packages = []
+    for assets in asset_groups:
+        value = sum(map(get_value, assets))
+        if 100 * assets[-1].value >= MIN_ASSET_SHARE_PERCENT * value:
+            packages.append(Package(tuple(assets), value, _get_main_asset(assets)))
+    return packages
 
 
 def _combine_assets(

@@ -8,10 +8,12 @@ from faircatch.valuation.ideas.conditions import (
 )
 from faircatch.valuation.ideas.package_index import PackageIndex
 from faircatch.valuation.ideas.packages import (
+    MAX_PACKAGE_SIZE,
     Package,
     list_candidates,
     list_packages,
     list_packages_around,
+    list_packages_in_ranges,
 )
 from faircatch.valuation.ideas.plausibility import compute_min_partner_delta
 from faircatch.valuation.ideas.ranking import IdeaRanking, RatedProposal, RatingKey
@@ -58,7 +60,7 @@ def _search_partner(
         tier = LINEUP_GAIN_TIER if partner_delta > 0 else VALUE_GAIN_TIER
         return (tier, -compute_fit_score(user_delta, partner_delta, size)) <= cutoff
 
-    packages = _list_partner_packages(query, partner)
+    packages = _list_partner_packages(query, partner, index)
     # The most useful packages come first, so that the cutoff rises early.
     for get in sorted(packages, key=user_bounds.get_surplus, reverse=True):
         cutoff = ranking.get_cutoff(partner, get)
@@ -85,10 +87,15 @@ def _search_partner(
                 cutoff = ranking.get_cutoff(partner, get)
 
 
-def _list_partner_packages(query: IdeaQuery, partner: TeamAnalysis) -> list[Package]:
+def _list_partner_packages(
+    query: IdeaQuery, partner: TeamAnalysis, package_index: PackageIndex
+) -> list[Package]:
     candidates = list_candidates(partner.roster, query.snapshot.sport)
     if query.outgoing_asset:
-        return list_packages(candidates)
+        # One shopped asset balances only a narrow range of the partner's packages.
+        sizes = range(1, MAX_PACKAGE_SIZE + 1)
+        ranges = {size: package_index.get_value_range(size) for size in sizes}
+        return list_packages_in_ranges(candidates, ranges)
     if query.incoming_asset:
         is_owner = query.incoming_asset in partner.roster.assets
         return list_packages_around(candidates, query.incoming_asset) if is_owner else []
