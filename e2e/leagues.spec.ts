@@ -292,3 +292,29 @@ test('Team Insights closes a league that another phone deletes', async ({
   await expect(phone.getByTestId('power-rankings')).toBeHidden();
   await expect(phone.getButton('Build a trade')).toBeHidden();
 });
+
+test('a league without owned picks trades generic ones', async ({
+  phone,
+  user,
+}) => {
+  await phone.launch(user.tokens);
+  const { id, teams } = await user.send('POST', '/leagues', {
+    name: 'Cousins Cup',
+    sport: 'NFL',
+    format: { leagueType: 'dynasty', qbFormat: '1QB', ppr: 1, tePremium: 0 },
+    teamNames: ['Home', 'Away'],
+  });
+  const { players } = await user.getPlayers();
+  const bijan = players.find(player => player.name === 'Bijan Robinson')!;
+  await user.send('PUT', `/leagues/${id}/teams/${teams[0].id}/roster`, {
+    playerIds: [bijan.id],
+  });
+
+  await phone.openLeague('Cousins Cup');
+  await phone.tap('Build a trade');
+  await phone.addPlayer('Home', 'Bijan Robinson');
+  await phone.addPlayer('Away', 'Early 1st');
+  await phone.tap('Evaluate');
+
+  await expect(phone.getByTestId('lineup-impact')).toContainText('+10,000');
+});

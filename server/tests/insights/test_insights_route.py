@@ -179,6 +179,8 @@ def test_insights_are_ready_before_the_first_request_after_a_value_refresh(
 
 def test_a_new_revision_with_the_same_rosters_reuses_the_stored_insights(client, league):
     path = f"/leagues/{league.id}"
+    # The first change stores the power ranks that the fixture lacks, which re-tiers the picks.
+    client.patch(path, json={"ppr": league.ppr})
     computed_at = client.get(f"{path}/insights").json["computedAt"]
 
     assert client.patch(path, json={"ppr": league.ppr}).status_code == 200

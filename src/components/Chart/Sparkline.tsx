@@ -16,6 +16,8 @@ import { createScale } from './createScale';
 const HEIGHT = 92;
 const INSET = 5;
 const FADE_HEIGHT = 20;
+// Keeps a change of a fraction of a percent from filling the whole height.
+const MIN_MARGIN = 0.03;
 
 interface SparklineProps {
   values: number[];
@@ -25,7 +27,13 @@ interface SparklineProps {
 
 export default function Sparkline({ values, summary }: SparklineProps) {
   const gradientId = useId();
-  const scaleY = createScale(values, HEIGHT - FADE_HEIGHT, INSET);
+  const lastValue = values.at(-1) ?? 0;
+  const minRange = [lastValue * (1 - MIN_MARGIN), lastValue * (1 + MIN_MARGIN)];
+  const scaleY = createScale(
+    [...values, ...minRange],
+    HEIGHT - FADE_HEIGHT,
+    INSET,
+  );
 
   return (
     <View accessible role="img" aria-label={summary}>
@@ -62,7 +70,7 @@ export default function Sparkline({ values, summary }: SparklineProps) {
               />
               <Circle
                 cx={right}
-                cy={scaleY(values.at(-1) ?? 0)}
+                cy={scaleY(lastValue)}
                 r={4}
                 fill={colors.primary}
               />

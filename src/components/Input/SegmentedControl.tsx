@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
 
+import { useIsNarrowScreen } from '../Layout/useIsNarrowScreen';
 import AppText from '../Text/AppText';
 
 export interface Option<T> {
@@ -23,11 +24,12 @@ export default function SegmentedControl<T extends string | number>({
   onChange,
   variant = 'choice',
 }: SegmentedControlProps<T>) {
+  const isNarrow = useIsNarrowScreen();
   const isTabs = variant === 'tabs';
   const frameClass = isTabs
     ? ''
     : 'rounded-3xl border border-control bg-page/40';
-  const shapeClass = isTabs ? 'rounded-xl' : 'rounded-full';
+  const shapeClass = isTabs ? 'rounded-xl px-0.5' : 'rounded-full px-1.5';
   // Equal widths would cut off the longest of many labels.
   const widthClass = options.length > 2 ? 'flex-auto' : 'flex-1';
   return (
@@ -48,12 +50,12 @@ export default function SegmentedControl<T extends string | number>({
             className={`min-h-11 min-w-11 p-[3px] active:opacity-70 ${widthClass}`}
           >
             <View
-              className={`grow items-center justify-center px-1.5 ${shapeClass} ${
+              className={`grow items-center justify-center ${shapeClass} ${
                 isSelected ? 'bg-gold' : 'bg-transparent'
               }`}
             >
               <AppText
-                variant={isTabs ? 'strong' : 'label'}
+                variant={isTabs && !isNarrow ? 'strong' : 'label'}
                 tone={isSelected ? 'inverse' : 'secondary'}
                 numberOfLines={1}
               >

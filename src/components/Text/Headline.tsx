@@ -21,8 +21,8 @@ export default function Headline({
     <AppText role="heading" variant={variant}>
       {lead + (isAccentOnOwnLine ? '\n' : ' ')}
       <AppText variant={variant} tone="gold">
-        {/* No-break spaces keep the accent on one line. */}
-        {accent.replaceAll(' ', '\u00a0')}
+        {/* No-break spaces keep an inline accent from being split. */}
+        {isAccentOnOwnLine ? accent : accent.replaceAll(' ', '\u00a0')}
       </AppText>
     </AppText>
   );

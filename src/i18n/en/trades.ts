@@ -58,7 +58,7 @@ export const verdict = {
   from: 'from {{team}}',
   why: 'Why',
   moved_one: '{{names}} is no longer on that team.',
-  moved_other: '{{names}} are no longer on those teams.',
+  moved_other: '{{names}} have changed teams.',
   scaleMark: '{{percent}}%',
   edit: 'Edit',
   share: 'Share',

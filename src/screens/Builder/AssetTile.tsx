@@ -48,11 +48,9 @@ export default function AssetTile({ draft, asset }: AssetTileProps) {
         }
         className="gap-1.5 p-2 active:opacity-60"
       >
-        <View className="flex-row items-center gap-1.5 pr-5">
+        <View className="flex-row flex-wrap items-center gap-x-1.5 pr-4">
           <PositionBadge position={player.position} size="small" />
-          <View className="flex-1">
-            <AssetValue value={adjustedValue} />
-          </View>
+          <AssetValue value={adjustedValue} />
         </View>
         <View>
           <AppText variant="label" numberOfLines={2}>

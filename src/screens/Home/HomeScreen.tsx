@@ -20,7 +20,12 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>) {
     <Screen>
       <View className="flex-row items-center gap-2 px-5 pb-3 pt-2.5">
         <Logo size={36} />
-        <AppText role="heading" variant="headlineSmall" className="flex-1">
+        <AppText
+          role="heading"
+          variant="headlineSmall"
+          allowFontScaling={false}
+          className="flex-1"
+        >
           {t('common.appName')}
         </AppText>
         <IconButton

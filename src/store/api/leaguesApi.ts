@@ -79,7 +79,7 @@ export function removeOtherLeagues(
 /** Stores every listed league and its insights for offline use. */
 export function useLeaguePrefetch(): void {
   const { api, queryClient } = useRuntime();
-  const summaries = useLeagues().data;
+  const { data: summaries, dataUpdatedAt } = useLeagues();
 
   useEffect(() => {
     for (const summary of summaries ?? []) {
@@ -98,7 +98,8 @@ export function useLeaguePrefetch(): void {
         queryClient.prefetchQuery(insightsQuery);
       }
     }
-  }, [summaries, api, queryClient]);
+    // Each refetch of the list also repeats the prefetches that a change cancelled.
+  }, [summaries, dataUpdatedAt, api, queryClient]);
 }
 
 /** A write that answers with the whole league, which replaces the stored one. */
@@ -109,9 +110,7 @@ function useLeagueMutation<Input>(
   return useMutation({
     mutationFn: input => send(api, input),
     async onSuccess(league) {
-      // Invalidation does not restart a first fetch, whose answer would lack this league.
-      await queryClient.cancelQueries({ queryKey: queryKeys.leagues });
-      invalidateQueries(queryClient, LEAGUE_QUERY_KEYS);
+      await invalidateQueries(queryClient, LEAGUE_QUERY_KEYS);
       queryClient.setQueryData(queryKeys.league(league.id), league);
     },
   });

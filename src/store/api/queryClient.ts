@@ -31,9 +31,15 @@ export function createQueryClient(): QueryClient {
   return queryClient;
 }
 
-export function invalidateQueries(
+/** Marks `keys` as changed on the server. It does not wait for the refetches. */
+export async function invalidateQueries(
   queryClient: QueryClient,
   keys: readonly QueryKey[],
-): void {
+): Promise<void> {
+  // A fetch in flight may predate the change, and invalidation alone restarts
+  // neither a first fetch nor a prefetch.
+  await Promise.all(
+    keys.map(queryKey => queryClient.cancelQueries({ queryKey })),
+  );
   keys.forEach(queryKey => queryClient.invalidateQueries({ queryKey }));
 }

@@ -10,6 +10,7 @@ import { useEffect } from 'react';
 
 import { useIsSignedIn, useRuntime } from '../../runtime/RuntimeContext';
 import { hasErrorCode } from './ApiError';
+import { invalidateQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 import type { SavedTrade, TradePage, TradeSnapshot } from './types';
 
@@ -68,7 +69,7 @@ function updateHistory(
       })),
     }),
   );
-  queryClient.invalidateQueries({ queryKey: queryKeys.trades });
+  invalidateQueries(queryClient, [queryKeys.trades]);
 }
 
 export function useSaveTrade(): UseMutationResult<
