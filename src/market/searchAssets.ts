@@ -19,12 +19,15 @@ function splitWords(text: string): string[] {
 
 /**
  * Joins the name from each of its words to its end, so that a query matches
- * with or without separators: "A.J. Brown" gives " ajbrown jbrown brown phi".
+ * with or without separators, and appends the team and the positions:
+ * "A.J. Brown" gives " ajbrown jbrown brown phi|WR|".
  */
-function createSearchText({ name, team }: Player): string {
-  const words = splitWords(name);
+function createSearchText(player: Player): string {
+  const words = splitWords(player.name);
   const suffixes = words.map((_, index) => words.slice(index).join(''));
-  return ['', ...suffixes, team?.toLowerCase() ?? ''].join(' ');
+  const terms = ['', ...suffixes, player.team?.toLowerCase() ?? ''].join(' ');
+  const positions = new Set([player.position, ...player.eligiblePositions]);
+  return [terms, ...positions, ''].join('|');
 }
 
 /** One array per list, so that a keystroke reads memory in sequence. */
@@ -52,12 +55,11 @@ export function searchAssets(
     return [];
   }
   const searchTexts = getSearchTexts(assets);
-  const wordStarts = words.map(word => ` ${word}`);
-  return assets.filter(
-    (asset, index) =>
-      wordStarts.every(wordStart => searchTexts[index]?.includes(wordStart)) &&
-      (position === null ||
-        asset.player.position === position ||
-        asset.player.eligiblePositions.includes(position)),
+  const fragments = [
+    ...words.map(word => ` ${word}`),
+    ...(position === null ? [] : [`|${position}|`]),
+  ];
+  return assets.filter((_asset, index) =>
+    fragments.every(fragment => searchTexts[index]?.includes(fragment)),
   );
 }
