@@ -6,12 +6,11 @@ from uuid import UUID, uuid5
 from faircatch.database import get_utc_now
 from faircatch.leagues.models import League, Team
 from faircatch.players.catalog import PlayerCatalog
-from faircatch.players.picks import PickTier, get_next_draft_season
+from faircatch.players.picks import PickTier, format_pick_name, get_next_draft_season
 from faircatch.providers.types import ProviderPick
 from faircatch.valuation.types import PICK_ID_PREFIX, PICK_POSITION, Asset, LeagueType, Sport
 
 TIERS_STRONGEST_FIRST = (PickTier.LATE, PickTier.MID, PickTier.EARLY)
-ORDINAL_SUFFIXES = {1: "st", 2: "nd", 3: "rd"}
 
 
 def has_tradable_picks(league: League) -> bool:
@@ -38,11 +37,11 @@ def build_pick_asset(
     is_expired = pick.season < get_utc_now().year
     generic_pick = None if is_expired else catalog.get_generic_pick(pick.season, pick.round, tier)
     origin_id = _hash_team(league.id, pick.original_team_external_id)
-    tier_label = f" {tier.capitalize()}" if generic_pick and _is_next_draft(pick, catalog) else ""
+    named_tier = tier if generic_pick and _is_next_draft(pick, catalog) else None
     asset = Asset(
         id=f"{PICK_ID_PREFIX}{pick.season}:{pick.round}:{origin_id}",
         sport=Sport.NFL,
-        name=f"{pick.season}{tier_label} {_format_ordinal(pick.round)}",
+        name=format_pick_name(pick.season, pick.round, named_tier),
         position=PICK_POSITION,
         dynasty_value=generic_pick.dynasty_value if generic_pick else 0,
     )
@@ -57,8 +56,3 @@ def _hash_team(league_id: UUID, team_external_id: str) -> str:
 def _is_next_draft(pick: ProviderPick, catalog: PlayerCatalog) -> bool:
     updated_at = catalog.updated_at
     return updated_at is not None and pick.season <= get_next_draft_season(updated_at.date())
-
-
-def _format_ordinal(number: int) -> str:
-    suffix = "th" if 11 <= number % 100 <= 13 else ORDINAL_SUFFIXES.get(number % 10, "th")
-    return f"{number}{suffix}"

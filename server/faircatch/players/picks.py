@@ -3,6 +3,7 @@
 from datetime import date
 from enum import StrEnum
 
+from faircatch.ordinals import format_ordinal
 from faircatch.players.curves import compute_dynasty_value
 from faircatch.valuation.types import PICK_ID_PREFIX, PICK_POSITION, Asset, Sport
 
@@ -15,7 +16,6 @@ class PickTier(StrEnum):
 
 # Leagues hold their rookie drafts between May and the start of the season.
 SEASON_START_MONTH = 9
-ROUND_ORDINALS = {1: "1st", 2: "2nd", 3: "3rd", 4: "4th"}
 
 # The dynasty rank that a pick of rounds 1 to 4 trades at, by (drafts after the next, tier).
 PICK_RANKS: dict[tuple[int, PickTier | None], tuple[int, ...]] = {
@@ -36,6 +36,12 @@ def get_pick_id(season: int, round_number: int, tier: PickTier | None = None) ->
     """Return a generic pick's asset ID. Only picks of the next draft have a `tier`."""
     round_id = f"{PICK_ID_PREFIX}{season}:{round_number}"
     return f"{round_id}:{tier}" if tier else round_id
+
+
+def format_pick_name(season: int, round_number: int, tier: PickTier | None) -> str:
+    """Name a generic or a league's pick. The app matches one to the other by this name."""
+    tier_label = f" {tier.capitalize()}" if tier else ""
+    return f"{season}{tier_label} {format_ordinal(round_number)}"
 
 
 def get_equivalent_pick_id(
@@ -61,11 +67,10 @@ def build_generic_picks(today: date) -> list[Asset]:
 
 
 def _build_pick(season: int, round_number: int, tier: PickTier | None, rank: int) -> Asset:
-    ordinal = ROUND_ORDINALS[round_number]
     return Asset(
         id=get_pick_id(season, round_number, tier),
         sport=Sport.NFL,
-        name=f"{season} {tier.capitalize()} {ordinal}" if tier else f"{season} {ordinal}",
+        name=format_pick_name(season, round_number, tier),
         position=PICK_POSITION,
         dynasty_value=round(compute_dynasty_value(rank)),
     )

@@ -2,8 +2,9 @@ import pytest
 
 from faircatch.ai.facts.assets import convert_gap_to_percent
 from faircatch.ai.facts.types import AssetFacts, SideFacts
-from faircatch.ai.rule_based.grammar import format_ordinal, join_sentences, start_sentence
+from faircatch.ai.rule_based.grammar import join_sentences, start_sentence
 from faircatch.ai.rule_based.phrases import list_assets
+from faircatch.ordinals import format_ordinal
 
 PICK = AssetFacts("pick", "2028 2nd", "PICK", 900)
 PLAYERS = [AssetFacts(name, name, "WR", 1000) for name in "ABCDEF"]

@@ -6,7 +6,6 @@ from faircatch.ai.report import ReportItem, ReportSection
 from faircatch.ai.rule_based.grammar import (
     capitalize_first,
     choose_variant,
-    format_ordinal,
     join_sentences,
     join_words,
 )
@@ -23,6 +22,7 @@ from faircatch.ai.rule_based.stance import (
     describe_strategy,
     write_headline,
 )
+from faircatch.ordinals import format_ordinal
 
 MAX_POSITION_COUNT = 3
 MAX_NAMED_STARTER_COUNT = 2

@@ -1,4 +1,4 @@
-"""English forms: lists, counts, ordinals, and verbs that agree with a team's name."""
+"""English forms: lists, counts, and verbs that agree with a team's name."""
 
 import re
 from collections.abc import Iterable
@@ -8,7 +8,6 @@ from faircatch.ai.facts.types import SideFacts, TeamFacts
 Team = SideFacts | TeamFacts
 
 COUNT_WORDS = ("no", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten")
-ORDINAL_SUFFIX_BY_DIGIT = {1: "st", 2: "nd", 3: "rd"}
 IRREGULAR_SINGULAR_VERBS = {"are": "is", "have": "has", "do": "does", "carry": "carries"}
 DOUBLED_PERIOD_PATTERN = re.compile(r"(?<=\w)\.\.(?!\.)")
 SINGULAR_ENDINGS = ("ss", "us", "is", "'s", "’s")
@@ -39,11 +38,6 @@ def spell_count(count: int) -> str:
 
 def format_count(count: int, noun: str) -> str:
     return f"{spell_count(count)} {noun}{'' if count == 1 else 's'}"
-
-
-def format_ordinal(number: int) -> str:
-    is_teen = number % 100 in (11, 12, 13)
-    return f"{number}{'th' if is_teen else ORDINAL_SUFFIX_BY_DIGIT.get(number % 10, 'th')}"
 
 
 def conjugate_verb(verb: str, *, is_plural: bool) -> str:

@@ -5,7 +5,6 @@ from faircatch.ai.report import ReportItem, ReportSection
 from faircatch.ai.rule_based.grammar import (
     choose_variant,
     format_clause,
-    format_ordinal,
     get_team_name,
     join_sentences,
     spell_count,
@@ -19,6 +18,7 @@ from faircatch.ai.rule_based.phrases import (
     locate_position,
 )
 from faircatch.ai.rule_based.storylines import list_storylines
+from faircatch.ordinals import format_ordinal
 from faircatch.valuation.outlook import Outlook
 
 # A lineup within this share of the best one is a match for it.

@@ -6,10 +6,10 @@ from collections.abc import Sequence
 from faircatch.ai.facts.types import AssetFacts, Setting, TeamFacts
 from faircatch.ai.rule_based.grammar import (
     conjugate_verb,
-    format_ordinal,
     join_words,
     spell_count,
 )
+from faircatch.ordinals import format_ordinal
 
 MAX_LISTED_ASSET_COUNT = 5
 NFL_POSITIONS = ("QB", "RB", "WR", "TE")

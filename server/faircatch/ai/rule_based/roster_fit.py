@@ -5,7 +5,6 @@ from faircatch.ai.facts.types import AssetFacts, FitFacts, PositionShift, Settin
 from faircatch.ai.rule_based.grammar import (
     capitalize_first,
     choose_variant,
-    format_ordinal,
     get_pronouns,
     join_sentences,
     join_words,
@@ -16,6 +15,7 @@ from faircatch.ai.rule_based.phrases import (
     list_assets,
     locate_position,
 )
+from faircatch.ordinals import format_ordinal
 from faircatch.valuation.outlook import Outlook
 
 

@@ -1,13 +1,14 @@
 """The advisor's verdict on a team: contend, hold or rebuild, and the evidence."""
 
 from faircatch.ai.facts.types import AdvisorFacts, TeamFacts
-from faircatch.ai.rule_based.grammar import format_count, format_ordinal, join_sentences, join_words
+from faircatch.ai.rule_based.grammar import format_count, join_sentences, join_words
 from faircatch.ai.rule_based.phrases import (
     format_rank,
     format_record,
     locate_position,
     name_with_age,
 )
+from faircatch.ordinals import format_ordinal
 from faircatch.valuation.outlook import Outlook
 
 MIN_RANK_DIFFERENCE = 3

@@ -7,7 +7,6 @@ from faircatch.ai.report import ReportItem
 from faircatch.ai.rule_based.grammar import (
     format_clause,
     format_count,
-    format_ordinal,
     get_team_name,
     join_sentences,
     join_words,
@@ -21,6 +20,7 @@ from faircatch.ai.rule_based.phrases import (
     name_with_age,
     name_with_rank,
 )
+from faircatch.ordinals import format_ordinal
 from faircatch.valuation.outlook import Outlook
 
 MAX_STORYLINE_COUNT = 6
