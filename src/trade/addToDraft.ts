@@ -4,10 +4,10 @@ import type { League } from '../store/api/types';
 import { MAX_ASSET_COUNT, MAX_TEAM_COUNT } from '../valuation/tradeProblem';
 import type { Asset } from '../valuation/types';
 import {
+  appendAsset,
   createDraftAsset,
   createLeagueDraft,
   createLeagueSide,
-  createUniqueId,
   type Draft,
   findAdditionProblem,
 } from './draft';
@@ -26,9 +26,8 @@ export function addToSide(
     const count = MAX_ASSET_COUNT;
     return { refusal: t(`builder.additionProblems.${problem}`, { count }) };
   }
-  const playerId = createUniqueId(draft, player.id);
   return {
-    draft: { ...draft, assets: [...draft.assets, { ...asset, playerId }] },
+    draft: { ...draft, assets: appendAsset(draft, asset) },
   };
 }
 

@@ -81,13 +81,13 @@ export function containsAsset(draft: Draft, playerId: string): boolean {
   return draft.assets.some(asset => asset.playerId === playerId);
 }
 
-/** Returns `playerId`, with a copy number when the draft already holds it. */
-export function createUniqueId(draft: Draft, playerId: string): string {
-  let uniqueId = playerId;
+/** Returns the assets with `asset` last, under a copy number if its ID is taken. */
+export function appendAsset(draft: Draft, asset: DraftAsset): DraftAsset[] {
+  let uniqueId = asset.playerId;
   for (let copy = 2; containsAsset(draft, uniqueId); copy += 1) {
-    uniqueId = `${playerId}${COPY_SEPARATOR}${copy}`;
+    uniqueId = `${asset.playerId}${COPY_SEPARATOR}${copy}`;
   }
-  return uniqueId;
+  return [...draft.assets, { ...asset, playerId: uniqueId }];
 }
 
 export function findAdditionProblem(

@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import {
+  appendAsset,
   createEmptyDraft,
-  createUniqueId,
   createUnnamedSide,
   type Draft,
   type DraftAsset,
@@ -105,8 +105,7 @@ const builderSlice = createSlice({
     ),
     assetAdded: editDraft<DraftAsset>((draft, asset) => {
       if (!findAdditionProblem(draft, asset)) {
-        const playerId = createUniqueId(draft, asset.playerId);
-        draft.assets.push({ ...asset, playerId });
+        draft.assets = appendAsset(draft, asset);
       }
     }),
     assetRemoved: editDraft<string>((draft, playerId) => {
